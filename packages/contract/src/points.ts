@@ -1,0 +1,1 @@
+export const POINT_REASONS = ['quiz_correct', 'dose_streak', 'redeem', 'admin'] as const;
