@@ -1,0 +1,30 @@
+import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../columns';
+import { users } from './users';
+
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: text().primaryKey(),
+  codeHash: text().notNull(),
+  failedAttemptCount: integer().notNull().default(0),
+  expiresAt: instantColumn().notNull(),
+});
+
+/** One row for each issued token pair. Pairs that descend from one sign-in share a `sessionId`. */
+export const sessionTokens = pgTable(
+  'session_tokens',
+  {
+    refreshTokenHash: text().primaryKey(),
+    accessTokenHash: text().notNull(),
+    sessionId: uuid().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    issuedAt: instantColumn().notNull(),
+    rotatedAt: instantColumn(),
+  },
+  (table) => [
+    uniqueIndex().on(table.accessTokenHash),
+    index().on(table.sessionId),
+    index().on(table.userId),
+  ],
+);

@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { createApp } from './app';
+import { systemClock } from './common/clock';
+import { exitWithError } from './common/describe-error';
+import { createSmtpMailer } from './common/mailer';
+import { connectDatabase, REQUEST_POOL_OPTIONS } from './db/client';
+import { migrateDatabase } from './db/migrate';
+import { parseSettings } from './env';
+import { startHttpServer } from './http/server';
+import { startJobs } from './jobs/start-jobs';
+import { loadStarterContent } from './modules/starter-content/starter-content.service';
+
+async function runServer(): Promise<void> {
+  const settings = parseSettings(process.env);
+  await migrateDatabase(settings.DATABASE_URL);
+
+  const db = connectDatabase(settings.DATABASE_URL, REQUEST_POOL_OPTIONS);
+  const app = createApp({ db, clock: systemClock, mailer: createSmtpMailer(settings), settings });
+  await loadStarterContent(app.services);
+  await app.start();
+  const jobs = await startJobs(app.services);
+  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const server = await startHttpServer(app.hono.fetch, settings.PORT, settings.HOST);
+  app.services.logger.info({ port: server.port }, 'listening');
+
+  await stopSignal;
+  await server.close();
+  await Promise.all([jobs.stop(), app.stop()]);
+  await db.$client.end();
+  app.services.logger.info('stopped');
+}
+
+await runServer().catch(exitWithError);

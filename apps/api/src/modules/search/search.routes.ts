@@ -1,0 +1,3 @@
+import type { Route } from '../../common/route';
+
+export const searchRoutes: Route[] = [];
