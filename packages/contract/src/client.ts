@@ -49,7 +49,7 @@ interface CallOptions {
 
 interface RequestParts extends CallOptions {
   params?: Record<string, string | number>;
-  query?: Record<string, unknown>;
+  query?: Record<string, string | number | boolean | string[] | null | undefined>;
   body?: unknown;
 }
 

@@ -1,0 +1,85 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '../../lib/theme';
+import { SPACING } from '../../lib/tokens';
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useRefreshControl } from './use-refresh-control';
+
+interface FixedScreenProps extends ScreenHeaderProps {
+  children: ReactNode;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  floatingButton?: ReactNode;
+}
+
+/** A screen whose content does its own scrolling and padding, such as a list or a map. */
+export function FixedScreen({ children, footer, floatingButton, ...header }: FixedScreenProps) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const bottomInset = header.isTab ? 0 : insets.bottom;
+  return (
+    <View style={[styles.fill, { backgroundColor: palette.page, paddingBottom: bottomInset }]}>
+      {header.headerTone === 'solid' && isFocused && <StatusBar style="light" />}
+      {/* Android draws edge to edge, so like iOS it does not resize the window for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <ScreenHeader {...header} />
+        <View style={styles.fill}>
+          {children}
+          {floatingButton}
+        </View>
+        {footer && (
+          <View style={[styles.footer, { borderTopColor: palette.border }]}>{footer}</View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+interface ScreenProps extends FixedScreenProps {
+  /** Drawn from edge to edge above the padded content. */
+  hero?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** A scrolling screen with gutters, whose children are spaced as sections. */
+export function Screen({ children, hero, onRefresh, scrollRef, ...props }: ScreenProps) {
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <FixedScreen {...props}>
+      <ScrollView
+        ref={scrollRef}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      >
+        {hero}
+        <View style={[styles.content, !!props.floatingButton && styles.clearOfButton]}>
+          {children}
+        </View>
+      </ScrollView>
+    </FixedScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    gap: SPACING.section,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.sm,
+    paddingBottom: 40,
+  },
+  clearOfButton: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+  },
+});

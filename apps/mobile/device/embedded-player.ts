@@ -1,0 +1,5 @@
+export interface EmbeddedPlayerProps {
+  url: string;
+  title: string;
+  onError: () => void;
+}

@@ -1,0 +1,3 @@
+export function MedicationEffects() {
+  return null;
+}

@@ -1,0 +1,4 @@
+import { nativeDevice } from './device/native/native-device';
+import { start } from './start';
+
+start(nativeDevice);

@@ -1,0 +1,18 @@
+import { ApiError, NetworkError } from '@salpim/contract/client';
+import { showToast } from '../store/toast';
+import { i18next } from './i18n';
+
+export function isOfflineError(error: unknown): boolean {
+  return error instanceof NetworkError && error.reason === 'unreachable';
+}
+
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof ApiError) return error.message;
+  if (error instanceof NetworkError)
+    return i18next.t(error.reason === 'timeout' ? 'error.timeout' : 'offline.toast');
+  return i18next.t('error.unexpected');
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error));
+}
