@@ -1,0 +1,5 @@
+import type { Services } from '@salpim/api/common/services';
+
+export function seedMedications(_services: Services): Promise<void> {
+  return Promise.resolve();
+}
