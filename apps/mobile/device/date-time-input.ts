@@ -4,4 +4,5 @@ export interface DateTimeInputProps {
   /** "YYYY-MM-DD" for a date, "HH:mm" for a time. */
   value: string;
   onChange: (value: string) => void;
+  hasError?: boolean;
 }
