@@ -90,6 +90,94 @@ CREATE TABLE "stations" (
 	"lng" double precision NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "gift_orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"gift_id" uuid NOT NULL,
+	"cost" integer NOT NULL,
+	"status" text DEFAULT 'requested' NOT NULL,
+	"message" text,
+	"idempotency_key" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "gifts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"english_name" text DEFAULT '' NOT NULL,
+	"category" text DEFAULT 'voucher' NOT NULL,
+	"cost" integer NOT NULL,
+	"stock" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "gifts_stock_non_negative" CHECK ("gifts"."stock" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"translations" jsonb NOT NULL,
+	"references" text[] DEFAULT '{}' NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"is_model_written" boolean DEFAULT false NOT NULL,
+	"reviewed_at" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	"starter_slug" text,
+	"published_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"specialty" text,
+	"featured" boolean DEFAULT false NOT NULL,
+	"is_medication_guide" boolean DEFAULT false NOT NULL,
+	"guide_aliases" text[] DEFAULT '{}' NOT NULL,
+	"search_titles" text GENERATED ALWAYS AS ((jsonb_path_query_array(translations, '$.*.title[*]'))::text) STORED NOT NULL,
+	"search_details" text GENERATED ALWAYS AS ((jsonb_path_query_array(translations, '$.*.summary[*]'))::text) STORED NOT NULL,
+	CONSTRAINT "articles_starterSlug_unique" UNIQUE("starter_slug"),
+	CONSTRAINT "articles_publication_date" CHECK (status = 'draft' or published_at is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "diseases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"translations" jsonb NOT NULL,
+	"references" text[] DEFAULT '{}' NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"is_model_written" boolean DEFAULT false NOT NULL,
+	"reviewed_at" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	"starter_slug" text,
+	"published_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"specialty" text NOT NULL,
+	"related_article_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"related_video_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"search_titles" text GENERATED ALWAYS AS ((jsonb_path_query_array(translations, '$.*.name[*]') || jsonb_path_query_array(translations, '$.*.aliases[*]'))::text) STORED NOT NULL,
+	"search_details" text GENERATED ALWAYS AS ((jsonb_path_query_array(translations, '$.*.symptoms[*]'))::text) STORED NOT NULL,
+	CONSTRAINT "diseases_starterSlug_unique" UNIQUE("starter_slug")
+);
+--> statement-breakpoint
+CREATE TABLE "videos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"translations" jsonb NOT NULL,
+	"references" text[] DEFAULT '{}' NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"is_model_written" boolean DEFAULT false NOT NULL,
+	"reviewed_at" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	"starter_slug" text,
+	"published_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"specialty" text,
+	"stream_url" text NOT NULL,
+	"playback" text DEFAULT 'stream' NOT NULL,
+	"duration_sec" integer NOT NULL,
+	"tags" text[] DEFAULT '{}' NOT NULL,
+	"search_titles" text GENERATED ALWAYS AS ((jsonb_path_query_array(translations, '$.*.title[*]'))::text) STORED NOT NULL,
+	"search_details" text GENERATED ALWAYS AS ((jsonb_path_query_array(translations, '$.*.description[*]'))::text) STORED NOT NULL,
+	CONSTRAINT "videos_starterSlug_unique" UNIQUE("starter_slug"),
+	CONSTRAINT "videos_publication_date" CHECK (status = 'draft' or published_at is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -146,6 +234,8 @@ ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_user_id_users_id_fk"
 ALTER TABLE "facility_hours" ADD CONSTRAINT "facility_hours_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "facility_overrides" ADD CONSTRAINT "facility_overrides_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "facility_screenings" ADD CONSTRAINT "facility_screenings_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gift_orders" ADD CONSTRAINT "gift_orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gift_orders" ADD CONSTRAINT "gift_orders_gift_id_gifts_id_fk" FOREIGN KEY ("gift_id") REFERENCES "public"."gifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doctor_profiles" ADD CONSTRAINT "doctor_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -157,6 +247,16 @@ CREATE UNIQUE INDEX "session_tokens_access_token_hash_index" ON "session_tokens"
 CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "session_tokens_user_id_index" ON "session_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "facilities_source_source_key_index" ON "facilities" USING btree ("source","source_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "gift_orders_user_id_gift_id_idempotency_key_index" ON "gift_orders" USING btree ("user_id","gift_id","idempotency_key");--> statement-breakpoint
+CREATE INDEX "gift_orders_user_id_created_at_id_index" ON "gift_orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "gift_orders_status_created_at_id_index" ON "gift_orders" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "gift_orders_gift_id_status_created_at_id_index" ON "gift_orders" USING btree ("gift_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "articles_status_published_at_id_index" ON "articles" USING btree ("status","published_at","id");--> statement-breakpoint
+CREATE INDEX "articles_created_at_id_index" ON "articles" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "diseases_status_specialty_index" ON "diseases" USING btree ("status","specialty");--> statement-breakpoint
+CREATE INDEX "diseases_created_at_id_index" ON "diseases" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "videos_status_published_at_id_index" ON "videos" USING btree ("status","published_at","id");--> statement-breakpoint
+CREATE INDEX "videos_created_at_id_index" ON "videos" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "point_entries_user_id_idempotency_key_index" ON "point_entries" USING btree ("user_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "point_entries_user_id_at_id_index" ON "point_entries" USING btree ("user_id","at","id");
