@@ -187,6 +187,16 @@ CREATE TABLE "notifications" (
 	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "outbox_mails" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"recipient" text NOT NULL,
+	"subject" text NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "point_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -209,6 +219,8 @@ CREATE TABLE "doctor_profiles" (
 	"specialty" text NOT NULL,
 	"hospital_id" integer NOT NULL,
 	"status" text DEFAULT 'pending' NOT NULL,
+	"decision_reason" text,
+	"version" integer DEFAULT 1 NOT NULL,
 	"applied_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -237,15 +249,17 @@ ALTER TABLE "facility_screenings" ADD CONSTRAINT "facility_screenings_facility_i
 ALTER TABLE "gift_orders" ADD CONSTRAINT "gift_orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gift_orders" ADD CONSTRAINT "gift_orders_gift_id_gifts_id_fk" FOREIGN KEY ("gift_id") REFERENCES "public"."gifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outbox_mails" ADD CONSTRAINT "outbox_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doctor_profiles" ADD CONSTRAINT "doctor_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doctor_profiles" ADD CONSTRAINT "doctor_profiles_hospital_id_facilities_id_fk" FOREIGN KEY ("hospital_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "audit_entries_actor_id_index" ON "audit_entries" USING btree ("actor_id");--> statement-breakpoint
-CREATE INDEX "audit_entries_target_id_index" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_actor_id_id_index" ON "audit_entries" USING btree ("actor_id","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_target_id_id_index" ON "audit_entries" USING btree ("target_id","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_action_id_index" ON "audit_entries" USING btree ("action","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "session_tokens_access_token_hash_index" ON "session_tokens" USING btree ("access_token_hash");--> statement-breakpoint
 CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "session_tokens_user_id_index" ON "session_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "session_tokens_issued_at_index" ON "session_tokens" USING btree ("issued_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "facilities_source_source_key_index" ON "facilities" USING btree ("source","source_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "gift_orders_user_id_gift_id_idempotency_key_index" ON "gift_orders" USING btree ("user_id","gift_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "gift_orders_user_id_created_at_id_index" ON "gift_orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
@@ -258,5 +272,17 @@ CREATE INDEX "diseases_created_at_id_index" ON "diseases" USING btree ("created_
 CREATE INDEX "videos_status_published_at_id_index" ON "videos" USING btree ("status","published_at","id");--> statement-breakpoint
 CREATE INDEX "videos_created_at_id_index" ON "videos" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" IS NULL;--> statement-breakpoint
+CREATE INDEX "outbox_mails_next_attempt_at_index" ON "outbox_mails" USING btree ("next_attempt_at");--> statement-breakpoint
+CREATE INDEX "outbox_mails_user_id_index" ON "outbox_mails" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "point_entries_user_id_idempotency_key_index" ON "point_entries" USING btree ("user_id","idempotency_key");--> statement-breakpoint
-CREATE INDEX "point_entries_user_id_at_id_index" ON "point_entries" USING btree ("user_id","at","id");
+CREATE INDEX "point_entries_user_id_at_id_index" ON "point_entries" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "doctor_profiles_licence_index" ON "doctor_profiles" USING btree ("licence_number",("specialty" = 'dentistry'),("specialty" = 'korean-medicine')) WHERE "doctor_profiles"."status" IN ('pending', 'verified');--> statement-breakpoint
+CREATE INDEX "doctor_profiles_applied_at_user_id_index" ON "doctor_profiles" USING btree ("applied_at","user_id");--> statement-breakpoint
+CREATE INDEX "doctor_profiles_status_applied_at_user_id_index" ON "doctor_profiles" USING btree ("status","applied_at","user_id");--> statement-breakpoint
+CREATE INDEX "doctor_profiles_hospital_id_index" ON "doctor_profiles" USING btree ("hospital_id");--> statement-breakpoint
+CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "users_role_created_at_id_index" ON "users" USING btree ("role","created_at","id");--> statement-breakpoint
+CREATE INDEX "users_email_prefix_index" ON "users" USING btree ("email" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "users_nickname_prefix_index" ON "users" USING btree (lower("nickname") text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "users_pending_deletion_index" ON "users" USING btree ("deletion_requested_at","id") WHERE "users"."deletion_requested_at" IS NOT NULL;
