@@ -17,7 +17,11 @@ export const signInSchema = z.object({
   email: emailSchema,
   code: signInCodeSchema,
   nickname: nicknameSchema.optional(),
-  /** True once the terms, the handling of health data and the minimum age are all confirmed. */
+  /**
+   * True once the terms, the handling of health data and the minimum age are all confirmed. Apps
+   * send false until then, which gets `sign_up_required` for any account with no recorded consent.
+   * If it is omitted, an operator created on the command line signs in without consenting.
+   */
   consent: z.boolean().optional(),
 });
 export type SignInInput = z.output<typeof signInSchema>;

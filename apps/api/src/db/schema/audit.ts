@@ -10,13 +10,13 @@ export const auditEntries = pgTable(
     /** "<target type>.<verb>", such as "question.approve". */
     action: text().notNull(),
     targetId: text(),
-    /** Ids, counts and enum values only: entries outlive erased accounts. */
+    /** Never a user id or personal text: erasure clears only `actorId` and `targetId`. */
     details: jsonb().$type<Record<string, string | number | boolean | null>>(),
     at: instantColumn().notNull(),
   },
   (table) => [
-    index().on(table.actorId),
-    index().on(table.targetId),
+    index().on(table.actorId, table.id),
+    index().on(table.targetId, table.id),
     index().on(table.action, table.id),
   ],
 );

@@ -26,5 +26,6 @@ export const sessionTokens = pgTable(
     uniqueIndex().on(table.accessTokenHash),
     index().on(table.sessionId),
     index().on(table.userId),
+    index().on(table.issuedAt),
   ],
 );

@@ -1,4 +1,5 @@
 import { NOTIFICATION_KINDS } from '@salpim/contract/notifications';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn } from '../columns';
 import { users } from './users';
@@ -15,5 +16,10 @@ export const notifications = pgTable(
     createdAt: instantColumn().notNull(),
     readAt: instantColumn(),
   },
-  (table) => [index().on(table.userId, table.createdAt, table.id)],
+  (table) => [
+    index().on(table.userId, table.createdAt, table.id),
+    index('notifications_unread_index')
+      .on(table.userId)
+      .where(sql`${table.readAt} IS NULL`),
+  ],
 );
