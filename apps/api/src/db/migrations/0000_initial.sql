@@ -1,3 +1,35 @@
+CREATE TABLE "answers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"question_id" uuid NOT NULL,
+	"doctor_id" uuid,
+	"doctor_name" text,
+	"specialty" text NOT NULL,
+	"hospital_id" integer NOT NULL,
+	"helpful_count" integer DEFAULT 0 NOT NULL,
+	"needs_evidence" boolean DEFAULT true NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"hidden_at" timestamp (3) with time zone,
+	"body" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "evidence_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"answer_id" uuid NOT NULL,
+	"editor_id" uuid,
+	"text" text NOT NULL,
+	"references" text[] NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "helpful_marks" (
+	"answer_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "helpful_marks_answer_id_user_id_pk" PRIMARY KEY("answer_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"actor_id" uuid,
@@ -206,10 +238,51 @@ CREATE TABLE "point_entries" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid,
+	"specialty" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"anonymous" boolean DEFAULT true NOT NULL,
+	"is_flagged" boolean DEFAULT false NOT NULL,
+	"is_urgent" boolean DEFAULT false NOT NULL,
+	"priority" integer GENERATED ALWAYS AS (case when is_urgent then 0 when is_flagged then 1 else 2 end) STORED NOT NULL,
+	"is_public" boolean GENERATED ALWAYS AS (approved_at is not null and withdrawn_at is null and hidden_at is null) STORED NOT NULL,
+	"answer_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"approved_at" timestamp (3) with time zone,
+	"answered_at" timestamp (3) with time zone,
+	"withdrawn_at" timestamp (3) with time zone,
+	"hidden_at" timestamp (3) with time zone,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"age_band" text,
+	"sex" text,
+	"rejection_reason" text,
+	"idempotency_key" text,
+	"search_tokens" "tsvector" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"question_id" uuid,
+	"answer_id" uuid,
+	"facility_id" integer,
+	"reason" text NOT NULL,
+	"detail" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"resolution" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	"search_tokens" "tsvector" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "doctor_profiles" (
@@ -241,6 +314,13 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_point_balance_non_negative" CHECK ("users"."point_balance" >= 0)
 );
 --> statement-breakpoint
+ALTER TABLE "answers" ADD CONSTRAINT "answers_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answers" ADD CONSTRAINT "answers_doctor_id_users_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answers" ADD CONSTRAINT "answers_hospital_id_facilities_id_fk" FOREIGN KEY ("hospital_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evidence_notes" ADD CONSTRAINT "evidence_notes_answer_id_answers_id_fk" FOREIGN KEY ("answer_id") REFERENCES "public"."answers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evidence_notes" ADD CONSTRAINT "evidence_notes_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "helpful_marks" ADD CONSTRAINT "helpful_marks_answer_id_answers_id_fk" FOREIGN KEY ("answer_id") REFERENCES "public"."answers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "helpful_marks" ADD CONSTRAINT "helpful_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "facility_hours" ADD CONSTRAINT "facility_hours_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -251,8 +331,21 @@ ALTER TABLE "gift_orders" ADD CONSTRAINT "gift_orders_gift_id_gifts_id_fk" FOREI
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox_mails" ADD CONSTRAINT "outbox_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_answer_id_answers_id_fk" FOREIGN KEY ("answer_id") REFERENCES "public"."answers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doctor_profiles" ADD CONSTRAINT "doctor_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "doctor_profiles" ADD CONSTRAINT "doctor_profiles_hospital_id_facilities_id_fk" FOREIGN KEY ("hospital_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "answers_question_id_doctor_id_index" ON "answers" USING btree ("question_id","doctor_id");--> statement-breakpoint
+CREATE INDEX "answers_doctor_id_created_at_id_index" ON "answers" USING btree ("doctor_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "answers_hospital_id_created_at_id_index" ON "answers" USING btree ("hospital_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "answers_needs_evidence_created_at_id_index" ON "answers" USING btree ("needs_evidence","created_at","id");--> statement-breakpoint
+CREATE INDEX "answers_specialty_needs_evidence_created_at_id_index" ON "answers" USING btree ("specialty","needs_evidence","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "evidence_notes_answer_id_index" ON "evidence_notes" USING btree ("answer_id");--> statement-breakpoint
+CREATE INDEX "evidence_notes_editor_id_index" ON "evidence_notes" USING btree ("editor_id");--> statement-breakpoint
+CREATE INDEX "helpful_marks_user_id_index" ON "helpful_marks" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_actor_id_id_index" ON "audit_entries" USING btree ("actor_id","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_target_id_id_index" ON "audit_entries" USING btree ("target_id","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_action_id_index" ON "audit_entries" USING btree ("action","id");--> statement-breakpoint
@@ -277,6 +370,22 @@ CREATE INDEX "outbox_mails_next_attempt_at_index" ON "outbox_mails" USING btree 
 CREATE INDEX "outbox_mails_user_id_index" ON "outbox_mails" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "point_entries_user_id_idempotency_key_index" ON "point_entries" USING btree ("user_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "point_entries_user_id_at_id_index" ON "point_entries" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "questions_author_id_idempotency_key_index" ON "questions" USING btree ("author_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
+CREATE INDEX "questions_author_id_created_at_id_index" ON "questions" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_status_created_at_id_index" ON "questions" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_specialty_status_created_at_id_index" ON "questions" USING btree ("specialty","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_created_at_answered_at_index" ON "questions" USING btree ("created_at","answered_at");--> statement-breakpoint
+CREATE INDEX "questions_flagged_index" ON "questions" USING btree ("status","created_at","id") WHERE is_flagged;--> statement-breakpoint
+CREATE INDEX "questions_moderation_index" ON "questions" USING btree ("priority","created_at","id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "questions_listed_index" ON "questions" USING btree ("answered_at","id") WHERE is_public and answered_at is not null;--> statement-breakpoint
+CREATE INDEX "questions_listed_by_specialty_index" ON "questions" USING btree ("specialty","answered_at","id") WHERE is_public and answered_at is not null;--> statement-breakpoint
+CREATE INDEX "questions_search_tokens_index" ON "questions" USING gin ("search_tokens") WITH (gin_pending_list_limit=64);--> statement-breakpoint
+CREATE INDEX "reports_status_created_at_id_index" ON "reports" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_question_id_index" ON "reports" USING btree ("question_id");--> statement-breakpoint
+CREATE INDEX "reports_answer_id_index" ON "reports" USING btree ("answer_id");--> statement-breakpoint
+CREATE INDEX "reports_facility_id_index" ON "reports" USING btree ("facility_id");--> statement-breakpoint
+CREATE INDEX "reports_search_tokens_index" ON "reports" USING gin ("search_tokens");--> statement-breakpoint
 CREATE UNIQUE INDEX "doctor_profiles_licence_index" ON "doctor_profiles" USING btree ("licence_number",("specialty" = 'dentistry'),("specialty" = 'korean-medicine')) WHERE "doctor_profiles"."status" IN ('pending', 'verified');--> statement-breakpoint
 CREATE INDEX "doctor_profiles_applied_at_user_id_index" ON "doctor_profiles" USING btree ("applied_at","user_id");--> statement-breakpoint
 CREATE INDEX "doctor_profiles_status_applied_at_user_id_index" ON "doctor_profiles" USING btree ("status","applied_at","user_id");--> statement-breakpoint
