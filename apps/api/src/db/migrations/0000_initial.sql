@@ -263,6 +263,34 @@ CREATE TABLE "questions" (
 	"search_tokens" "tsvector" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "quiz_attempts" (
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"quiz_item_id" uuid NOT NULL,
+	"choice_index" integer NOT NULL,
+	"correct" boolean NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "quiz_attempts_user_id_date_pk" PRIMARY KEY("user_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "quiz_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"translations" jsonb NOT NULL,
+	"references" text[] DEFAULT '{}' NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"is_model_written" boolean DEFAULT false NOT NULL,
+	"reviewed_at" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	"starter_slug" text,
+	"published_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"date" date,
+	"correct_index" integer NOT NULL,
+	CONSTRAINT "quiz_items_starterSlug_unique" UNIQUE("starter_slug"),
+	CONSTRAINT "quiz_items_date_unique" UNIQUE("date")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -332,6 +360,8 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "outbox_mails" ADD CONSTRAINT "outbox_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_attempts" ADD CONSTRAINT "quiz_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_attempts" ADD CONSTRAINT "quiz_attempts_quiz_item_id_quiz_items_id_fk" FOREIGN KEY ("quiz_item_id") REFERENCES "public"."quiz_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_answer_id_answers_id_fk" FOREIGN KEY ("answer_id") REFERENCES "public"."answers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -380,6 +410,7 @@ CREATE INDEX "questions_moderation_index" ON "questions" USING btree ("priority"
 CREATE INDEX "questions_listed_index" ON "questions" USING btree ("answered_at","id") WHERE is_public and answered_at is not null;--> statement-breakpoint
 CREATE INDEX "questions_listed_by_specialty_index" ON "questions" USING btree ("specialty","answered_at","id") WHERE is_public and answered_at is not null;--> statement-breakpoint
 CREATE INDEX "questions_search_tokens_index" ON "questions" USING gin ("search_tokens") WITH (gin_pending_list_limit=64);--> statement-breakpoint
+CREATE INDEX "quiz_attempts_quiz_item_id_index" ON "quiz_attempts" USING btree ("quiz_item_id");--> statement-breakpoint
 CREATE INDEX "reports_status_created_at_id_index" ON "reports" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_question_id_index" ON "reports" USING btree ("question_id");--> statement-breakpoint
