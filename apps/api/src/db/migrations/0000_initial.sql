@@ -152,6 +152,48 @@ CREATE TABLE "holidays" (
 	"is_removed" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_file_chunks" (
+	"file_id" uuid NOT NULL,
+	"byte_offset" integer NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "import_file_chunks_file_id_byte_offset_pk" PRIMARY KEY("file_id","byte_offset")
+);
+--> statement-breakpoint
+CREATE TABLE "import_files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"run_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"byte_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "import_runs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"progress" jsonb,
+	"summary" jsonb,
+	"failure" jsonb,
+	"creator_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "import_watermarks" (
+	"scope" text PRIMARY KEY NOT NULL,
+	"release_date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "leaflets" (
+	"id" text PRIMARY KEY NOT NULL,
+	"source" text NOT NULL,
+	"source_date" date NOT NULL,
+	"name" text NOT NULL,
+	"search_key" text NOT NULL,
+	"company" text NOT NULL,
+	"ingredients" text[] NOT NULL,
+	"sections" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "articles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"translations" jsonb NOT NULL,
@@ -363,6 +405,9 @@ ALTER TABLE "facility_overrides" ADD CONSTRAINT "facility_overrides_facility_id_
 ALTER TABLE "facility_screenings" ADD CONSTRAINT "facility_screenings_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gift_orders" ADD CONSTRAINT "gift_orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gift_orders" ADD CONSTRAINT "gift_orders_gift_id_gifts_id_fk" FOREIGN KEY ("gift_id") REFERENCES "public"."gifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_file_chunks" ADD CONSTRAINT "import_file_chunks_file_id_import_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."import_files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_files" ADD CONSTRAINT "import_files_run_id_import_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."import_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_runs" ADD CONSTRAINT "import_runs_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox_mails" ADD CONSTRAINT "outbox_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -396,6 +441,9 @@ CREATE UNIQUE INDEX "gift_orders_user_id_gift_id_idempotency_key_index" ON "gift
 CREATE INDEX "gift_orders_user_id_created_at_id_index" ON "gift_orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "gift_orders_status_created_at_id_index" ON "gift_orders" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "gift_orders_gift_id_status_created_at_id_index" ON "gift_orders" USING btree ("gift_id","status","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "import_files_run_id_name_index" ON "import_files" USING btree ("run_id","name");--> statement-breakpoint
+CREATE INDEX "import_runs_created_at_id_index" ON "import_runs" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "import_runs_creator_id_index" ON "import_runs" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "articles_status_published_at_id_index" ON "articles" USING btree ("status","published_at","id");--> statement-breakpoint
 CREATE INDEX "articles_created_at_id_index" ON "articles" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "diseases_status_specialty_index" ON "diseases" USING btree ("status","specialty");--> statement-breakpoint
