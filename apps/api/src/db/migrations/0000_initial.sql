@@ -259,6 +259,32 @@ CREATE TABLE "videos" (
 	CONSTRAINT "videos_publication_date" CHECK (status = 'draft' or published_at is not null)
 );
 --> statement-breakpoint
+CREATE TABLE "dose_logs" (
+	"user_id" uuid NOT NULL,
+	"medication_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"time" text NOT NULL,
+	"marks" jsonb NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "dose_logs_user_id_date_medication_id_time_pk" PRIMARY KEY("user_id","date","medication_id","time")
+);
+--> statement-breakpoint
+CREATE TABLE "medication_sync_states" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
+	"streak_settled_date" date,
+	"last_award_date" date
+);
+--> statement-breakpoint
+CREATE TABLE "medications" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"record" jsonb NOT NULL,
+	"first_seen_date" date NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "medications_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -408,6 +434,9 @@ ALTER TABLE "gift_orders" ADD CONSTRAINT "gift_orders_gift_id_gifts_id_fk" FOREI
 ALTER TABLE "import_file_chunks" ADD CONSTRAINT "import_file_chunks_file_id_import_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."import_files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_files" ADD CONSTRAINT "import_files_run_id_import_runs_id_fk" FOREIGN KEY ("run_id") REFERENCES "public"."import_runs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_runs" ADD CONSTRAINT "import_runs_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dose_logs" ADD CONSTRAINT "dose_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medication_sync_states" ADD CONSTRAINT "medication_sync_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medications" ADD CONSTRAINT "medications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox_mails" ADD CONSTRAINT "outbox_mails_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "point_entries" ADD CONSTRAINT "point_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -450,6 +479,7 @@ CREATE INDEX "diseases_status_specialty_index" ON "diseases" USING btree ("statu
 CREATE INDEX "diseases_created_at_id_index" ON "diseases" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "videos_status_published_at_id_index" ON "videos" USING btree ("status","published_at","id");--> statement-breakpoint
 CREATE INDEX "videos_created_at_id_index" ON "videos" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "dose_logs_user_id_version_index" ON "dose_logs" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" IS NULL;--> statement-breakpoint
 CREATE INDEX "outbox_mails_next_attempt_at_index" ON "outbox_mails" USING btree ("next_attempt_at");--> statement-breakpoint
