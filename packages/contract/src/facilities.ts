@@ -2,7 +2,7 @@ import { FACILITY_CATEGORIES, FACILITY_KINDS, SCREENINGS } from '@salpim/domain/
 import { REGIONS } from '@salpim/domain/regions';
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
-import { facilitySearchQuerySchema, nameQuerySchema } from './facility-query';
+import { areaQuerySchema, facilitySearchQuerySchema, nameQuerySchema } from './facility-query';
 import {
   createListSchema,
   facilityIdSchema,
@@ -34,6 +34,7 @@ const facilitySummarySchema = z.object({
   specialists: z.array(specialtySchema).optional(),
   sundayOpen: z.boolean().optional(),
   hasEmergencyRoom: z.boolean().optional(),
+  emergencyPhone: z.string().nullish(),
   isSample: z.boolean().optional(),
 });
 export type FacilitySummary = z.output<typeof facilitySummarySchema>;
@@ -174,7 +175,7 @@ export const facilityEndpoints = {
     path: '/v1/areas',
     summary: 'Search areas and stations, best match first',
     access: 'public',
-    query: z.object({ q: searchTextSchema }),
+    query: areaQuerySchema,
     response: createListSchema(areaSchema),
   }),
   listGeneralHospitals: defineEndpoint({

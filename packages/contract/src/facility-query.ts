@@ -69,3 +69,10 @@ export const nameQuerySchema = z
   })
   .refine(isCenterComplete, INCOMPLETE_CENTER);
 export type NameQuery = z.output<typeof nameQuerySchema>;
+
+export const areaQuerySchema = z.object({
+  q: searchTextSchema.default(''),
+  /** Keeps the areas centred in the box. Without `q`, lists its neighbourhoods and stations. */
+  bbox: boundingBoxSchema.optional(),
+});
+export type AreaQuery = z.output<typeof areaQuerySchema>;

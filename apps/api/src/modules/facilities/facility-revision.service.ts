@@ -12,3 +12,8 @@ export async function bumpFacilityRevision(tx: Executor): Promise<void> {
       set: { revision: sql`${facilityRevision.revision} + 1` },
     });
 }
+
+export async function getFacilityRevision(db: Executor): Promise<number> {
+  const [row] = await db.select().from(facilityRevision);
+  return row?.revision ?? 0;
+}

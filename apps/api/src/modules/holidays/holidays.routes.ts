@@ -1,3 +1,9 @@
-import type { Route } from '../../common/route';
+import { holidayEndpoints } from '@salpim/contract/holidays';
+import { defineRoute } from '../../common/route';
+import { listUpcomingHolidays } from './holidays.service';
 
-export const holidayRoutes: Route[] = [];
+export const holidayRoutes = [
+  defineRoute(holidayEndpoints.list, async ({ db, clock }) => ({
+    items: await listUpcomingHolidays(db, clock.now()),
+  })),
+];

@@ -1,0 +1,35 @@
+import type { Specialty } from './specialties';
+
+/** Everyday names, former names and subspecialties, in Korean and English. */
+export const SPECIALTY_ALIASES: Partial<Record<Specialty, string[]>> = {
+  'internal-medicine': [
+    '소화기내과',
+    '순환기내과',
+    '심장내과',
+    '호흡기내과',
+    '내분비내과',
+    '신장내과',
+    'internist',
+    'cardiology',
+    'gastroenterology',
+  ],
+  paediatrics: ['소아과', 'pediatrics', 'paediatrician', 'pediatrician', 'children'],
+  otolaryngology: ['이빈후과', 'ENT', 'otolaryngology'],
+  dermatology: ['dermatologist', 'skin'],
+  orthopaedics: ['orthopedics', 'orthopaedic', 'orthopedic'],
+  dentistry: ['dentist', 'dental', 'teeth'],
+  ophthalmology: ['ophthalmologist', 'eye', 'eye doctor'],
+  'obstetrics-gynaecology': ['산과', '부인과', 'obstetrics', 'gynaecology', 'gynecology', 'OB-GYN'],
+  psychiatry: ['정신과', '신경정신과', 'psychiatrist', 'mental health'],
+  'family-medicine': ['GP', 'family doctor', 'general practice'],
+  urology: ['비뇨기과', 'urologist'],
+  neurology: ['neurologist'],
+  'general-surgery': ['일반외과', '항문외과', 'surgery', 'surgeon'],
+  rehabilitation: ['재활', '물리치료', 'physiotherapy', 'physical therapy'],
+  'pain-medicine': ['통증의학과', '마취과', 'pain clinic', 'anesthesiology'],
+  'plastic-surgery': ['cosmetic surgery'],
+  'cardiothoracic-surgery': ['흉부외과', 'thoracic surgery'],
+  'korean-medicine': ['한의학', 'acupuncture', 'oriental medicine'],
+  radiology: ['방사선과', '엑스레이', 'X-ray'],
+  'occupational-medicine': ['산업의학과'],
+};
