@@ -1,0 +1,69 @@
+import type { IsoDate } from '@salpim/domain/korea-time';
+import type { Executor } from '../../../db/client';
+import { importWatermarks } from '../../../db/schema/imports';
+import { groupByKey } from '../group-by-key';
+import type { ParsedTable } from '../parse-file';
+import { writeChanges } from './bulk-write';
+
+const MIN_FULL_SHARE = 0.9;
+const MIN_GROUP_SIZE = 20;
+const MIN_GROUP_SHARE = 0.5;
+
+/** Tracks the newest release of each layout in each area, so that an older file changes nothing. */
+export async function loadWatermarks(tx: Executor) {
+  const stored = new Map((await tx.select().from(importWatermarks)).map((row) => [row.scope, row]));
+  const current = new Map(stored);
+
+  return {
+    /** Returns false, and notes the row, when a newer file has covered `area`. */
+    admitRow({ layout, releaseDate, addNote }: ParsedTable, area: string): boolean {
+      if (!releaseDate) return true;
+      const scope = `${layout}:${area}`;
+      const newestDate = current.get(scope)?.releaseDate ?? '';
+      if (releaseDate > newestDate) current.set(scope, { scope, releaseDate });
+      if (releaseDate < newestDate) addNote('outdated', `${releaseDate} < ${newestDate}`);
+      return releaseDate >= newestDate;
+    },
+
+    async saveDates(): Promise<void> {
+      const changes = [...current].map(([scope, next]) => ({ stored: stored.get(scope), next }));
+      await writeChanges(tx, importWatermarks, ['scope'], changes);
+    },
+  };
+}
+
+export interface MergeContext {
+  tx: Executor;
+  now: Date;
+  /** The source date of what an undated file adds or changes. */
+  today: IsoDate;
+  tables: ParsedTable[];
+  watermarks: Awaited<ReturnType<typeof loadWatermarks>>;
+}
+
+interface Coverage<Item> {
+  storedItems: Item[];
+  listedCount: number;
+  isListed: (item: Item) => boolean;
+  groupings: ((item: Item) => string)[];
+}
+
+/**
+ * A file is full when it is nearly as long as the stored list and omits no sizeable group. The
+ * groups expose a file that was filtered, or cut off between two rows.
+ */
+export function isFullRelease<Item>({
+  storedItems,
+  listedCount,
+  isListed,
+  groupings,
+}: Coverage<Item>): boolean {
+  if (listedCount < storedItems.length * MIN_FULL_SHARE) return false;
+  return groupings
+    .flatMap((getKey) => [...groupByKey(storedItems, getKey).values()])
+    .every(
+      (group) =>
+        group.length < MIN_GROUP_SIZE ||
+        group.filter(isListed).length >= group.length * MIN_GROUP_SHARE,
+    );
+}
