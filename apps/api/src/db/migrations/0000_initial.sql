@@ -388,6 +388,12 @@ CREATE TABLE "reports" (
 	"search_tokens" "tsvector" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "loaded_starter_entries" (
+	"kind" text NOT NULL,
+	"slug" text NOT NULL,
+	CONSTRAINT "loaded_starter_entries_kind_slug_pk" PRIMARY KEY("kind","slug")
+);
+--> statement-breakpoint
 CREATE TABLE "doctor_profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"real_name" text NOT NULL,
