@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../features/shell/NotFoundScreen';
+export { FindScreen as default } from '../../features/find/FindScreen';

@@ -1,0 +1,86 @@
+import type { FacilitySummary } from '@salpim/contract/facilities';
+import { addDaysToDate, getKoreaDate, getWeekday, type IsoDate } from '@salpim/domain/korea-time';
+import type { Language } from '@salpim/domain/language';
+import { getOpenState, type OpenState } from '@salpim/domain/opening-hours';
+import { decodeSchedule } from '@salpim/domain/schedule-codec';
+import { useTranslation } from 'react-i18next';
+import { formatWeekday } from '../../lib/format';
+import { useLanguage } from '../../lib/i18n';
+import type { Tone } from '../../lib/tokens';
+import { useNow } from '../../lib/use-now';
+import { formatKoreaTime, type FacilityTranslator } from './format';
+import { useHolidayDates } from './queries';
+
+export interface OpenStateLabel {
+  text: string;
+  tone: Tone;
+}
+
+interface LabelContext {
+  now: Date;
+  /** The instant that the state was computed for. */
+  at: Date;
+  language: Language;
+  t: FacilityTranslator;
+}
+
+function formatDayTime(date: IsoDate, time: string, { now, language, t }: LabelContext): string {
+  const today = getKoreaDate(now);
+  if (date === today) return time;
+  if (date === addDaysToDate(today, 1)) return t('state.tomorrowAt', { time });
+  return `${formatWeekday(getWeekday(date), language)} ${time}`;
+}
+
+function formatOpeningTime(instant: Date, context: LabelContext): string {
+  return formatDayTime(getKoreaDate(instant), formatKoreaTime(instant), context);
+}
+
+function formatClosingTime(instant: Date, context: LabelContext): string {
+  if (formatKoreaTime(instant) !== '00:00') return formatOpeningTime(instant, context);
+  return formatDayTime(addDaysToDate(getKoreaDate(instant), -1), '24:00', context);
+}
+
+export function describeOpenState(state: OpenState, context: LabelContext): OpenStateLabel {
+  const { t } = context;
+  switch (state.status) {
+    case 'unlisted':
+      return { text: t('state.unlisted'), tone: 'neutral' };
+    case 'holiday-unconfirmed': {
+      const isToday = getKoreaDate(context.at) === getKoreaDate(context.now);
+      return { text: t(isToday ? 'state.holidayToday' : 'state.holidayThatDay'), tone: 'amber' };
+    }
+    case 'open': {
+      if (!state.closesAt) return { text: t('state.openAllDay'), tone: 'mint' };
+      const time = formatClosingTime(state.closesAt, context);
+      return { text: t('state.openUntil', { time }), tone: 'mint' };
+    }
+    case 'closed': {
+      if (!state.opensAt) return { text: t('state.closed'), tone: 'neutral' };
+      const time = formatOpeningTime(state.opensAt, context);
+      return state.isBreak
+        ? { text: t('state.breakUntil', { time }), tone: 'amber' }
+        : { text: t('state.closedUntil', { time }), tone: 'neutral' };
+    }
+  }
+}
+
+/** Describes a facility now, or at the ISO instant `openAt`. Updates every minute. */
+export function useOpenStateLabel(
+  facility: FacilitySummary,
+  openAt?: string | null,
+): OpenStateLabel {
+  const { t } = useTranslation('facilities');
+  const language = useLanguage();
+  const holidays = useHolidayDates();
+  const now = useNow();
+  if ('closedAt' in facility && facility.closedAt)
+    return { text: t('state.permanentlyClosed'), tone: 'rose' };
+
+  const at = openAt ? new Date(openAt) : now;
+  const state = getOpenState(decodeSchedule(facility.encodedSchedule), at, holidays);
+  const label = describeOpenState(state, { now, at, language, t });
+  // Listed hours are for outpatients. A bare "Closed" would turn people away from an emergency room.
+  return facility.hasEmergencyRoom
+    ? { ...label, text: t('state.outpatients', { state: label.text }) }
+    : label;
+}

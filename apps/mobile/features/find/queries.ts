@@ -1,0 +1,94 @@
+import { facilityEndpoints, type FacilitySearchResponse } from '@salpim/contract/facilities';
+import { MINUTE_MS } from '@salpim/domain/korea-time';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+import type { QueryState } from '../../components/ui/QueryView';
+import { callApi } from '../../lib/api';
+import { useLanguage } from '../../lib/i18n';
+import { useDebouncedValue } from '../../lib/use-debounced-value';
+import { useRefetchOnFocus } from '../../lib/use-refetch-on-focus';
+import type { SearchContext } from '../facilities/FacilityRow';
+import { awaitWithHolidays } from '../facilities/queries';
+import { getApplicableFilters } from './filters';
+import { useFindStore, type FindSearch } from './find-store';
+import { recallResults, rememberResults } from './viewed-results';
+
+export interface FindResults extends QueryState<FacilitySearchResponse> {
+  refetch: () => Promise<unknown>;
+  search: FindSearch;
+  rowContext: SearchContext;
+  /** The radius that the results span. It keeps its previous value while a search loads. */
+  coveredRadiusM: number;
+}
+
+async function searchFacilities(search: FindSearch, signal: AbortSignal) {
+  const { screenings, specialty, openAt, ...filters } = search.filters;
+  const query = {
+    ...filters,
+    screening: screenings,
+    specialty: specialty ?? undefined,
+    openAt: openAt ?? undefined,
+    lat: search.center.lat,
+    lng: search.center.lng,
+    radiusKm: search.radiusKm,
+  };
+  const response = await awaitWithHolidays(callApi(facilityEndpoints.search, { query, signal }));
+  if (!signal.aborted) rememberResults(search, response);
+  return response;
+}
+
+export function useFindResults(): FindResults {
+  const { filters, center, radiusKm } = useFindStore();
+  const search = useMemo(
+    () => ({ filters: getApplicableFilters(filters), center, radiusKm }),
+    [filters, center, radiusKm],
+  );
+  const isFocused = useIsFocused();
+  // This key holds the centre, so the query itself must never be kept offline.
+  const { data, error, errorUpdateCount, isFetching, isPlaceholderData, refetch } = useQuery({
+    queryKey: ['facilities', 'search', search, useLanguage()],
+    queryFn: ({ signal }) => searchFacilities(search, signal),
+    placeholderData: keepPreviousData,
+    refetchInterval: filters.openNow && isFocused ? MINUTE_MS : false,
+  });
+  useRefetchOnFocus(refetch);
+
+  // Unlike `error`, this stays set during a retry, so the offline copy stays on screen.
+  const hasFailed = errorUpdateCount > 0;
+  const offlineData = useMemo(
+    () => (hasFailed ? recallResults(search) : undefined),
+    [hasFailed, search],
+  );
+  const currentData = isPlaceholderData || !data ? offlineData : data;
+  const latestData = currentData ?? data;
+  const cutoffDistanceM = latestData?.isTruncated ? latestData.items.at(-1)?.distanceM : undefined;
+
+  return {
+    data: currentData,
+    error,
+    isFetching,
+    refetch,
+    search,
+    rowContext: {
+      specialty: search.filters.specialty ?? currentData?.matchedSpecialty,
+      openAt: filters.openAt,
+    },
+    coveredRadiusM: cutoffDistanceM ?? radiusKm * 1000,
+  };
+}
+
+export function useSuggestions(text: string) {
+  const { filters, center } = useFindStore();
+  const query = {
+    q: useDebouncedValue(text),
+    kind: filters.kind,
+    lat: center.lat,
+    lng: center.lng,
+  };
+  return useQuery({
+    queryKey: ['facilities', 'suggestions', query, useLanguage()],
+    queryFn: ({ signal }) => callApi(facilityEndpoints.suggest, { query, signal }),
+    placeholderData: keepPreviousData,
+  });
+}
