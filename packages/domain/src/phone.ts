@@ -35,7 +35,7 @@ const FULL_NUMBER_PATTERN = /^(02|050\d|0[13-8]\d)-?(\d{3,4})-?(\d{4})(?!\d|-\d{
 const NATIONAL_NUMBER_PATTERN = /^(?:0\d{1,2}-)?(1[568]\d\d)-?(\d{4})(?!\d|-\d{3})/;
 const LOCAL_NUMBER_PATTERN = /^([2-9]\d{2,3})-?(\d{4})(?!\d|-\d{3})/;
 
-function findAreaCode(address: string): string | null {
+export function findAreaCode(address: string): string | null {
   const { region, district } = parseAddress(address);
   return DISTRICT_AREA_CODES[district ?? ''] ?? (region && REGION_AREA_CODES[region]);
 }
