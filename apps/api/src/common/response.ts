@@ -1,10 +1,19 @@
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import type { Language } from '@salpim/domain/language';
 import type { Context } from 'hono';
 import { parseAccept } from 'hono/utils/accept';
 import type { StatusCode } from 'hono/utils/http-status';
 
 const MIN_COMPRESSED_LENGTH = 1024;
+
+const JSON_HEADERS = {
+  'Content-Type': 'application/json; charset=utf-8',
+  'Cache-Control': 'no-store',
+  'X-Content-Type-Options': 'nosniff',
+};
+
+const gzipAsync = promisify(gzip);
 
 /** A response body that the handler has already serialised. */
 export class SerializedJson {
@@ -26,21 +35,25 @@ export function getRequestLanguage(context: Context): Language {
   return languages.find((language) => language === 'ko' || language === 'en') ?? 'ko';
 }
 
-/** Compresses at gzip level 1, which costs about a quarter of the streaming middleware. */
+function serializeBody(body: unknown) {
+  return body instanceof SerializedJson ? body.content : JSON.stringify(body);
+}
+
 export function createJsonResponse(context: Context, body: unknown, status: StatusCode): Response {
-  const content = body instanceof SerializedJson ? body.content : JSON.stringify(body);
-  const headers: Record<string, string> = {
-    'Content-Type': 'application/json; charset=utf-8',
-    'Cache-Control': 'no-store',
-    'X-Content-Type-Options': 'nosniff',
-  };
+  return context.newResponse(serializeBody(body), status, JSON_HEADERS);
+}
+
+/** Compresses in one call on the thread pool, which costs far less than the streaming middleware. */
+export async function createCompressedJsonResponse(
+  context: Context,
+  body: unknown,
+  status: StatusCode,
+): Promise<Response> {
+  const content = serializeBody(body);
   const shouldCompress =
     content.length >= MIN_COMPRESSED_LENGTH &&
     listAccepted(context, 'Accept-Encoding').includes('gzip');
-  if (shouldCompress) headers['Content-Encoding'] = 'gzip';
-  return context.newResponse(
-    shouldCompress ? gzipSync(content, { level: 1 }) : content,
-    status,
-    headers,
-  );
+  if (!shouldCompress) return context.newResponse(content, status, JSON_HEADERS);
+  const compressed = await gzipAsync(content, { level: 1 });
+  return context.newResponse(compressed, status, { ...JSON_HEADERS, 'Content-Encoding': 'gzip' });
 }

@@ -5,7 +5,7 @@ import { bodyLimit } from 'hono/body-limit';
 import proxyAddr from 'proxy-addr';
 import { HttpError } from '../common/http-error';
 import { WRITE_LIMIT } from '../common/rate-limiter';
-import { createJsonResponse, getRequestLanguage } from '../common/response';
+import { createCompressedJsonResponse, getRequestLanguage } from '../common/response';
 import type { Route } from '../common/route';
 import type { Services } from '../common/services';
 import { authorizeRequest } from './authorize';
@@ -59,7 +59,7 @@ export function mountRoutes(hono: Hono<HttpEnv>, services: Services, routes: Rou
       },
       'request',
     );
-    return createJsonResponse(context, body, status);
+    return createCompressedJsonResponse(context, body, status);
   }
 
   for (const route of routes) {
