@@ -62,3 +62,7 @@ export function createVideo(server: TestServer, overrides = {}) {
     ...overrides,
   });
 }
+
+export async function deleteLibrary(server: TestServer) {
+  for (const table of [diseases, articles, videos]) await server.db.delete(table);
+}

@@ -10,7 +10,7 @@ export const DISEASE_SUMMARY_COLUMNS = {
   specialty: diseases.specialty,
   translations: omitTranslationFields(diseases.translations, ['overview', 'care', 'seekCare']),
 };
-export type DiseaseSummaryRow = SelectResultFields<typeof DISEASE_SUMMARY_COLUMNS>;
+type DiseaseSummaryRow = SelectResultFields<typeof DISEASE_SUMMARY_COLUMNS>;
 
 export const ARTICLE_SUMMARY_COLUMNS = {
   id: articles.id,

@@ -1,3 +1,9 @@
-import type { Route } from '../../common/route';
+import { libraryEndpoints } from '@salpim/contract/library';
+import { defineRoute } from '../../common/route';
+import { searchLibrary } from './search.service';
 
-export const searchRoutes: Route[] = [];
+export const searchRoutes = [
+  defineRoute(libraryEndpoints.search, ({ db }, { query, language }) =>
+    searchLibrary(db, query.q, language),
+  ),
+];
