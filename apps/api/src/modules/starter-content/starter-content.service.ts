@@ -1,7 +1,7 @@
 import { specialtySchema } from '@salpim/contract/schemas';
 import { isNotNull } from 'drizzle-orm';
 import type { Services } from '../../common/services';
-import type { Transaction } from '../../db/client';
+import type { Executor } from '../../db/client';
 import { articles, diseases } from '../../db/schema/library';
 import { quizItems } from '../../db/schema/quiz';
 import { loadedStarterEntries } from '../../db/schema/starter-content';
@@ -23,7 +23,7 @@ export async function loadStarterContent(
   });
 }
 
-async function loadArticles(tx: Transaction, entries: StarterLibrary['articles'], now: Date) {
+async function loadArticles(tx: Executor, entries: StarterLibrary['articles'], now: Date) {
   const newEntries = await claimNewEntries(tx, 'article', entries);
   if (newEntries.length === 0) return;
 
@@ -36,7 +36,7 @@ async function loadArticles(tx: Transaction, entries: StarterLibrary['articles']
   );
 }
 
-async function loadDiseases(tx: Transaction, entries: StarterLibrary['diseases'], now: Date) {
+async function loadDiseases(tx: Executor, entries: StarterLibrary['diseases'], now: Date) {
   const newEntries = await claimNewEntries(tx, 'disease', entries);
   if (newEntries.length === 0) return;
 
@@ -54,7 +54,7 @@ async function loadDiseases(tx: Transaction, entries: StarterLibrary['diseases']
   );
 }
 
-async function loadQuizItems(tx: Transaction, entries: StarterLibrary['quizItems'], now: Date) {
+async function loadQuizItems(tx: Executor, entries: StarterLibrary['quizItems'], now: Date) {
   const newEntries = await claimNewEntries(tx, 'quiz_item', entries);
   if (newEntries.length === 0) return;
 
@@ -70,7 +70,7 @@ async function loadQuizItems(tx: Transaction, entries: StarterLibrary['quizItems
  * blocks on the primary key until this one ends; sorting the slugs prevents a deadlock.
  */
 async function claimNewEntries<Entry extends { slug: string }>(
-  tx: Transaction,
+  tx: Executor,
   kind: EntryKind,
   entries: Entry[],
 ): Promise<Entry[]> {
@@ -86,7 +86,7 @@ async function claimNewEntries<Entry extends { slug: string }>(
   return entries.filter((entry) => claimedSlugs.has(entry.slug));
 }
 
-async function getArticleIdsBySlug(tx: Transaction) {
+async function getArticleIdsBySlug(tx: Executor) {
   const rows = await tx
     .select({ id: articles.id, slug: articles.starterSlug })
     .from(articles)
