@@ -1,3 +1,9 @@
-import type { Route } from '../../common/route';
+import { pointEndpoints } from '@salpim/contract/points';
+import { defineRoute } from '../../common/route';
+import { listPointEntries } from './points.service';
 
-export const pointRoutes: Route[] = [];
+export const pointRoutes = [
+  defineRoute(pointEndpoints.listMine, ({ db }, { user, query }) =>
+    listPointEntries(db, user.id, query),
+  ),
+];
