@@ -81,6 +81,7 @@ export const authErrors = defineErrors({
     ko: '가입하려면 닉네임과 동의가 필요해요.',
     en: 'A nickname and your consent are needed to create an account.',
   },
+  account_erased: { status: 401, ko: '삭제된 계정이에요.', en: 'This account has been erased.' },
   mail_failed: {
     status: 503,
     ko: '메일을 보내지 못했어요. 주소를 확인하고 다시 시도해 주세요.',

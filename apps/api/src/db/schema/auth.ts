@@ -16,9 +16,8 @@ export const sessionTokens = pgTable(
     refreshTokenHash: text().primaryKey(),
     accessTokenHash: text().notNull(),
     sessionId: uuid().notNull(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    /** Null after erasure, so that a phone that was offline throughout can be told to clear its data. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     issuedAt: instantColumn().notNull(),
     rotatedAt: instantColumn(),
   },

@@ -37,3 +37,9 @@ export async function findUser(db: Executor, condition: SQL): Promise<User | und
     .where(condition);
   return row && toUser(row.users, row.doctor_profiles);
 }
+
+/** Serialises changes to one user's role, doctor profile and deletion state. */
+export async function lockUser(tx: Executor, userId: string): Promise<User | undefined> {
+  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+  return findUser(tx, eq(users.id, userId));
+}

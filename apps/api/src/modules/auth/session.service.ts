@@ -1,9 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import type { Session } from '@salpim/contract/auth';
+import { authErrors, type Session } from '@salpim/contract/auth';
 import { commonErrors } from '@salpim/contract/errors';
 import type { User } from '@salpim/contract/user';
 import { DAY_MS, MINUTE_MS } from '@salpim/domain/korea-time';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte } from 'drizzle-orm';
 import { hashWithSecret } from '../../common/hash';
 import { HttpError, requireFound } from '../../common/http-error';
 import type { Services } from '../../common/services';
@@ -13,8 +13,9 @@ import { users } from '../../db/schema/users';
 import { findUser } from '../account/user.service';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
-const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
+export const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
 const REUSE_GRACE_MS = MINUTE_MS;
+const PURGE_BATCH_SIZE = 5000;
 
 function generateToken(): string {
   return randomBytes(32).toString('base64url');
@@ -56,17 +57,34 @@ export function findUserByAccessToken(
   return findUser(db, inArray(users.id, tokenOwner));
 }
 
-function matchRefreshToken({ settings }: Services, refreshToken: string) {
-  return eq(sessionTokens.refreshTokenHash, hashWithSecret(settings.AUTH_SECRET, refreshToken));
+/** Finds a token and locks its owner, so that a rotation cannot outlive a concurrent sign-out. */
+async function lockSessionToken({ settings }: Services, tx: Executor, refreshToken: string) {
+  const isPresentedToken = eq(
+    sessionTokens.refreshTokenHash,
+    hashWithSecret(settings.AUTH_SECRET, refreshToken),
+  );
+  const tokenOwner = tx
+    .select({ id: sessionTokens.userId })
+    .from(sessionTokens)
+    .where(isPresentedToken);
+  await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, tokenOwner))
+    .for('no key update');
+  const [token] = await tx.select().from(sessionTokens).where(isPresentedToken);
+  return token;
+}
+
+async function deleteSession(tx: Executor, sessionId: string): Promise<void> {
+  await tx.delete(sessionTokens).where(eq(sessionTokens.sessionId, sessionId));
 }
 
 export async function endSession(services: Services, refreshToken: string): Promise<void> {
-  const { db } = services;
-  const session = db
-    .select({ id: sessionTokens.sessionId })
-    .from(sessionTokens)
-    .where(matchRefreshToken(services, refreshToken));
-  await db.delete(sessionTokens).where(inArray(sessionTokens.sessionId, session));
+  await services.db.transaction(async (tx) => {
+    const token = await lockSessionToken(services, tx, refreshToken);
+    if (token) await deleteSession(tx, token.sessionId);
+  });
 }
 
 function canRotate(token: typeof sessionTokens.$inferSelect, now: Date): boolean {
@@ -77,17 +95,39 @@ function canRotate(token: typeof sessionTokens.$inferSelect, now: Date): boolean
 /** Issues a new pair. Reuse after the grace period signals theft and ends the whole session. */
 export async function refreshSession(services: Services, refreshToken: string): Promise<Session> {
   const now = services.clock.now();
-  const isPresentedToken = matchRefreshToken(services, refreshToken);
   const session = await services.db.transaction(async (tx) => {
-    const [token] = await tx.select().from(sessionTokens).where(isPresentedToken).for('update');
-    if (!token || !canRotate(token, now)) return undefined;
-    await tx
-      .update(sessionTokens)
-      .set({ rotatedAt: token.rotatedAt ?? now })
-      .where(isPresentedToken);
+    const token = await lockSessionToken(services, tx, refreshToken);
+    if (!token) return undefined;
+    if (!token.userId) throw new HttpError(authErrors.account_erased);
+    if (!canRotate(token, now)) {
+      await deleteSession(tx, token.sessionId);
+      return undefined;
+    }
+    // Reuse within the grace period issues sibling tokens. Using one rotates them all, so that a
+    // session never forks into two lasting chains.
+    if (!token.rotatedAt) {
+      await tx
+        .update(sessionTokens)
+        .set({ rotatedAt: now })
+        .where(and(eq(sessionTokens.sessionId, token.sessionId), isNull(sessionTokens.rotatedAt)));
+    }
     return issueSession(services, tx, token.userId, token.sessionId);
   });
-  if (session) return session;
-  await endSession(services, refreshToken);
-  throw new HttpError(commonErrors.unauthenticated);
+  if (!session) throw new HttpError(commonErrors.unauthenticated);
+  return session;
+}
+
+export async function purgeExpiredTokens({ db, clock }: Services): Promise<void> {
+  const expiredBatch = db
+    .select({ hash: sessionTokens.refreshTokenHash })
+    .from(sessionTokens)
+    .where(lte(sessionTokens.issuedAt, new Date(clock.now().getTime() - REFRESH_TOKEN_LIFETIME_MS)))
+    .limit(PURGE_BATCH_SIZE);
+  let deletedCount;
+  do {
+    const result = await db
+      .delete(sessionTokens)
+      .where(inArray(sessionTokens.refreshTokenHash, expiredBatch));
+    deletedCount = result.rowCount;
+  } while (deletedCount === PURGE_BATCH_SIZE);
 }

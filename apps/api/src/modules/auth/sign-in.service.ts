@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { authErrors, type Session, type SignInInput } from '@salpim/contract/auth';
 import { MINUTE_MS } from '@salpim/domain/korea-time';
 import type { Language } from '@salpim/domain/language';
-import { eq } from 'drizzle-orm';
+import { eq, lte } from 'drizzle-orm';
 import { hashWithSecret } from '../../common/hash';
 import { HttpError } from '../../common/http-error';
 import type { Services } from '../../common/services';
@@ -47,6 +47,14 @@ export async function sendSignInCode(
   await rateLimiter.consumeShared(SEND_LIMIT_BY_EMAIL, email);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
+  try {
+    await mailer.send({ to: email, ...composeCodeMail(code, caller.language) });
+  } catch (error) {
+    logger.error({ error }, 'sign-in code was not sent');
+    throw new HttpError(authErrors.mail_failed);
+  }
+
+  // Stored after sending, so that a failed resend leaves the previous code valid.
   const row = {
     emailHash: hashWithSecret(settings.AUTH_SECRET, email),
     codeHash: hashWithSecret(settings.AUTH_SECRET, `${email}:${code}`),
@@ -57,12 +65,6 @@ export async function sendSignInCode(
     .insert(signInCodes)
     .values(row)
     .onConflictDoUpdate({ target: signInCodes.emailHash, set: row });
-  try {
-    await mailer.send({ to: email, ...composeCodeMail(code, caller.language) });
-  } catch (error) {
-    logger.error({ error }, 'sign-in code was not sent');
-    throw new HttpError(authErrors.mail_failed);
-  }
 }
 
 /** Deletes the code and returns true when it matches; otherwise counts the failed attempt. */
@@ -92,15 +94,22 @@ async function findOrCreateUserId(
   language: Language,
   now: Date,
 ): Promise<string> {
-  const [existing] = await tx.select({ id: users.id }).from(users).where(eq(users.email, email));
-  if (existing) return existing.id;
+  const [existing] = await tx.select().from(users).where(eq(users.email, email)).for('key share');
+  if (existing && (existing.consentedAt || consent === undefined)) return existing.id;
   // Throwing rolls the transaction back, so the code stays valid for the sign-up request.
   if (!nickname || !consent) throw new HttpError(authErrors.sign_up_required);
+  const signUp = { nickname, language, consentedAt: now };
   const rows = await tx
     .insert(users)
-    .values({ email, nickname, language, consentedAt: now, createdAt: now })
+    .values({ ...signUp, email, createdAt: now })
+    .onConflictDoUpdate({ target: users.email, set: signUp })
     .returning({ id: users.id });
   return getOnlyRow(rows).id;
+}
+
+async function resetEmailLimits({ rateLimiter }: Services, email: string): Promise<void> {
+  await rateLimiter.resetShared(SEND_LIMIT_BY_EMAIL, email);
+  await rateLimiter.resetShared(GUESS_LIMIT_BY_EMAIL, email);
 }
 
 export async function signIn(
@@ -119,7 +128,17 @@ export async function signIn(
   if (!session)
     throw new HttpError(authErrors.code_invalid, { fields: { code: authErrors.code_invalid } });
 
-  await services.rateLimiter.resetShared(SEND_LIMIT_BY_EMAIL, input.email);
-  await services.rateLimiter.resetShared(GUESS_LIMIT_BY_EMAIL, input.email);
+  await resetEmailLimits(services, input.email);
   return session;
+}
+
+/** Deletes the code and counters that are stored under the hash of `email`. */
+export async function eraseSignInData(services: Services, email: string): Promise<void> {
+  const emailHash = hashWithSecret(services.settings.AUTH_SECRET, email);
+  await services.db.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));
+  await resetEmailLimits(services, email);
+}
+
+export async function purgeExpiredCodes({ db, clock }: Services): Promise<void> {
+  await db.delete(signInCodes).where(lte(signInCodes.expiresAt, clock.now()));
 }

@@ -1,3 +1,10 @@
-import type { Route } from '../../common/route';
+import { accountEndpoints } from '@salpim/contract/account';
+import { defineRoute } from '../../common/route';
+import { cancelDeletion, requestDeletion } from './deletion.service';
 
-export const deletionRoutes: Route[] = [];
+export const deletionRoutes = [
+  defineRoute(accountEndpoints.requestDeletion, (services, { user }) =>
+    requestDeletion(services, user.id),
+  ),
+  defineRoute(accountEndpoints.cancelDeletion, ({ db }, { user }) => cancelDeletion(db, user.id)),
+];

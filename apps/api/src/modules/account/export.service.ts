@@ -1,0 +1,28 @@
+import type { User } from '@salpim/contract/user';
+import { eq } from 'drizzle-orm';
+import type { Services } from '../../common/services';
+import { users } from '../../db/schema/users';
+import { findApplication } from '../doctors/doctors.service';
+import { exportRewardData } from '../gifts/personal-data.service';
+import { exportMedicationData } from '../medications/personal-data.service';
+import { exportNotifications } from '../notifications/notifications.service';
+import { exportQuestionData } from '../questions/personal-data.service';
+
+export const EXPORT_LIMIT = { name: 'export', points: 20, durationSec: 3600 };
+
+export async function exportUserData({ db, clock, rateLimiter }: Services, user: User) {
+  await rateLimiter.consumeShared(EXPORT_LIMIT, user.id);
+  const [consent] = await db
+    .select({ consentedAt: users.consentedAt })
+    .from(users)
+    .where(eq(users.id, user.id));
+  return {
+    exportedAt: clock.now().toISOString(),
+    profile: { ...user, ...consent },
+    doctorApplication: await findApplication(db, user.id),
+    notifications: await exportNotifications(db, user.id),
+    ...(await exportQuestionData(db, user.id)),
+    ...(await exportMedicationData(db, user.id)),
+    ...(await exportRewardData(db, user.id)),
+  };
+}
