@@ -1,3 +1,9 @@
-import type { Route } from '../../common/route';
+import { medicationEndpoints } from '@salpim/contract/medications';
+import { defineRoute } from '../../common/route';
+import { syncMedications } from './sync.service';
 
-export const medicationRoutes: Route[] = [];
+export const medicationRoutes = [
+  defineRoute(medicationEndpoints.sync, (services, { user, body }) =>
+    syncMedications(services, user.id, body),
+  ),
+];

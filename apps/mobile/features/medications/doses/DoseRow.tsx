@@ -1,0 +1,73 @@
+import { toLocalDateTime } from '@salpim/domain/medications/local-time';
+import { isLogged, isPending, type Dose } from '@salpim/domain/medications/scheduler';
+import { StyleSheet, View } from 'react-native';
+import { IconTile } from '../../../components/ui/IconTile';
+import { Text } from '../../../components/ui/Text';
+import { phoneTimeZone } from '../../../lib/time-zone';
+import { SPACING } from '../../../lib/tokens';
+import { KIND_APPEARANCE, STATUS_APPEARANCE } from '../appearance';
+import { skipDoses, undoDoses } from '../data/actions';
+import { useMedicationText } from '../use-medication-text';
+import { ActionRow } from './ActionRow';
+import { takeWithHaptics } from './dose-feedback';
+import { DoseButton } from './DoseButton';
+
+function DoseActions({ dose, subject }: { dose: Dose; subject: string }) {
+  const takeDose = () => takeWithHaptics([dose]);
+  if (isLogged(dose)) {
+    return (
+      <DoseButton
+        action="undo"
+        subject={subject}
+        variant="outline"
+        onPress={() => undoDoses([dose])}
+      />
+    );
+  }
+  if (dose.status === 'missed') {
+    return <DoseButton action="takeLate" subject={subject} variant="tinted" onPress={takeDose} />;
+  }
+  return (
+    <>
+      <DoseButton
+        action="skip"
+        subject={subject}
+        variant="plain"
+        onPress={() => skipDoses([dose])}
+      />
+      <DoseButton action="take" subject={subject} variant="tinted" onPress={takeDose} />
+    </>
+  );
+}
+
+export function DoseRow({ dose, canLog }: { dose: Dose; canLog: boolean }) {
+  const { t, formatTime } = useMedicationText();
+  const { medication, status, loggedAt } = dose;
+  const subject = `${medication.name}, ${formatTime(dose.time)}`;
+  const tile = isPending(dose) ? KIND_APPEARANCE[medication.kind] : STATUS_APPEARANCE[status];
+  const statusName = t(`statuses.${status}`);
+  const takenTime =
+    status === 'taken' &&
+    loggedAt &&
+    formatTime(toLocalDateTime(loggedAt, phoneTimeZone).slice(11));
+
+  return (
+    <View role="group" aria-label={subject} style={styles.row}>
+      <ActionRow
+        tile={<IconTile {...tile} size={40} />}
+        actions={(canLog || isLogged(dose)) && <DoseActions dose={dose} subject={subject} />}
+      >
+        <Text variant="subheading">{medication.name}</Text>
+        {!!dose.doseText && <Text color="textMuted">{dose.doseText}</Text>}
+        <Text
+          variant={status === 'upcoming' ? 'body' : 'label'}
+          color={STATUS_APPEARANCE[status].tone}
+        >
+          {takenTime ? t('dose.statusAt', { status: statusName, time: takenTime }) : statusName}
+        </Text>
+      </ActionRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md } });
