@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../features/shell/NotFoundScreen';
+export { LibraryScreen as default } from '../../features/library/LibraryScreen';

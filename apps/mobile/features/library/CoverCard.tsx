@@ -4,8 +4,8 @@ import { PressableCard } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
 import { RADII, SPACING } from '../../lib/tokens';
-import { TopicCover } from './TopicArtwork';
-import { TOPIC_STYLES, useTopicName, type Topic } from './topics';
+import { ArtworkCover } from './Artwork';
+import { TOPIC_ARTWORKS, useTopicName, type Topic } from './topics';
 
 interface CoverCardProps {
   topic: Topic;
@@ -31,15 +31,15 @@ export function CoverCard({
   const topicName = useTopicName(topic);
   return (
     <PressableCard label={accessibilityLabel} onPress={onPress} style={[styles.card, style]}>
-      <TopicCover
-        topic={topic}
+      <ArtworkCover
+        artwork={TOPIC_ARTWORKS[topic]}
         drawingSize={coverHeight / 2}
         style={[styles.cover, { height: coverHeight }]}
       >
         {coverOverlay}
-      </TopicCover>
+      </ArtworkCover>
       <Column gap="xs" style={styles.text}>
-        <Text variant="caption" color={TOPIC_STYLES[topic].tone}>
+        <Text variant="caption" color={TOPIC_ARTWORKS[topic].tone}>
           {topicName}
         </Text>
         <Text variant="label">{title}</Text>

@@ -7,7 +7,12 @@ import type { DRAWINGS } from './drawings';
 /** What a piece of content is about. It decides the content's label, colour and picture. */
 export type Topic = Specialty | 'medication' | 'general';
 
-export const TOPIC_STYLES: Record<Topic, { tone: Tone; drawing: keyof typeof DRAWINGS }> = {
+export interface Artwork {
+  tone: Tone;
+  drawing: keyof typeof DRAWINGS;
+}
+
+export const TOPIC_ARTWORKS: Record<Topic, Artwork> = {
   'internal-medicine': { tone: 'brand', drawing: 'stomach' },
   paediatrics: { tone: 'amber', drawing: 'baby' },
   otolaryngology: { tone: 'mint', drawing: 'ear' },

@@ -3,16 +3,16 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { usePalette } from '../../lib/theme';
 import { DRAWINGS, type Drawing } from './drawings';
-import { TOPIC_STYLES, type Topic } from './topics';
+import type { Artwork } from './topics';
 
-function useTopicColors(topic: Topic) {
+function useArtworkColors(artwork: Artwork) {
   const palette = usePalette();
-  return { ...palette.tones[TOPIC_STYLES[topic].tone], card: palette.card };
+  return { ...palette.tones[artwork.tone], card: palette.card };
 }
 
-function TopicDrawing({ topic, size }: { topic: Topic; size: number }) {
-  const { strong, card } = useTopicColors(topic);
-  const { shapes, lines, solids }: Drawing = DRAWINGS[TOPIC_STYLES[topic].drawing];
+function ArtworkDrawing({ artwork, size }: { artwork: Artwork; size: number }) {
+  const { strong, card } = useArtworkColors(artwork);
+  const { shapes, lines, solids }: Drawing = DRAWINGS[artwork.drawing];
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 48 48">
@@ -28,33 +28,33 @@ function TopicDrawing({ topic, size }: { topic: Topic; size: number }) {
   );
 }
 
-interface TopicTileProps {
-  topic: Topic;
+interface ArtworkTileProps {
+  artwork: Artwork;
   size: number;
   /** Use on a tinted background, where the tile's own tint would vanish. */
   isOnTint?: boolean;
 }
 
-export function TopicTile({ topic, size, isOnTint }: TopicTileProps) {
-  const { soft, card } = useTopicColors(topic);
+export function ArtworkTile({ artwork, size, isOnTint }: ArtworkTileProps) {
+  const { soft, card } = useArtworkColors(artwork);
   const shape = { width: size, height: size, borderRadius: size * 0.32 };
   return (
     <View style={[styles.frame, shape, { backgroundColor: isOnTint ? card : soft }]}>
-      <TopicDrawing topic={topic} size={size * 0.64} />
+      <ArtworkDrawing artwork={artwork} size={size * 0.64} />
     </View>
   );
 }
 
-interface TopicCoverProps {
-  topic: Topic;
-  drawingSize: number;
+interface ArtworkCoverProps {
+  artwork: Artwork;
+  /** Omit for the backdrop alone. */
+  drawingSize?: number;
   style: StyleProp<ViewStyle>;
-  /** Overlays, positioned absolutely. */
   children?: ReactNode;
 }
 
-export function TopicCover({ topic, drawingSize, style, children }: TopicCoverProps) {
-  const { strong, soft, card } = useTopicColors(topic);
+export function ArtworkCover({ artwork, drawingSize, style, children }: ArtworkCoverProps) {
+  const { strong, soft, card } = useArtworkColors(artwork);
   return (
     <View style={[styles.frame, { backgroundColor: soft }, style]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -69,7 +69,7 @@ export function TopicCover({ topic, drawingSize, style, children }: TopicCoverPr
           </G>
         </Svg>
       </View>
-      <TopicDrawing topic={topic} size={drawingSize} />
+      {!!drawingSize && <ArtworkDrawing artwork={artwork} size={drawingSize} />}
       {children}
     </View>
   );

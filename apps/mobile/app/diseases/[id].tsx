@@ -1,0 +1,1 @@
+export { DiseaseScreen as default } from '../../features/library/DiseaseScreen';

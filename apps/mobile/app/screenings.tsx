@@ -1,0 +1,1 @@
+export { ScreeningsScreen as default } from '../features/screenings/ScreeningsScreen';
