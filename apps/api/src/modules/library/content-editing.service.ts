@@ -7,9 +7,8 @@ import { HttpError, requireFound } from '../../common/http-error';
 import type { Services } from '../../common/services';
 import type { Executor } from '../../db/client';
 import { getOnlyRow } from '../../db/rows';
-import type { LibraryTable } from '../../db/schema/library';
 import { recordAuditEntry } from '../audit/audit.service';
-import type { ContentTarget, ContentType } from './content-types';
+import type { ContentTable, ContentTarget, ContentType } from './content-types';
 
 type ContentInput = DiseaseInput | ArticleInput | VideoInput;
 
@@ -24,7 +23,7 @@ interface ItemEditRequest<Body> extends EditRequest<Body> {
 }
 
 /** Locks the rows, and fails unless each still has the version that the editor loaded. */
-async function lockVersions(tx: Executor, table: LibraryTable, items: VersionedId[]) {
+async function lockVersions(tx: Executor, table: ContentTable, items: VersionedId[]) {
   const ids = items.map((item) => item.id);
   // Locking in id order prevents a deadlock between two bulk changes.
   const rows = await tx
@@ -39,7 +38,7 @@ async function lockVersions(tx: Executor, table: LibraryTable, items: VersionedI
   }
 }
 
-function getPublishedColumns(table: LibraryTable, now: Date) {
+function getPublishedColumns(table: ContentTable, now: Date) {
   return { status: 'published', publishedAt: sql`coalesce(${table.publishedAt}, ${now})` } as const;
 }
 

@@ -6,16 +6,20 @@ import { eq, inArray } from 'drizzle-orm';
 import { HttpError, requireFound } from '../../common/http-error';
 import type { Executor } from '../../db/client';
 import { articles, diseases, videos, type LibraryTable } from '../../db/schema/library';
+import type { quizItems } from '../../db/schema/quiz';
 import { listContentByIds, toContentState } from './content-list.service';
+
+export type ContentTable = LibraryTable | typeof quizItems;
 
 export interface ContentTarget {
   /** The target type in audit entries. */
   name: string;
-  table: LibraryTable;
+  table: ContentTable;
 }
 
 /** What differs between diseases, articles and videos in the editorial workflow. */
 export interface ContentType<Input, Detail> extends ContentTarget {
+  table: LibraryTable;
   getDetail: (db: Executor, id: string, language: Language) => Promise<Detail>;
   validateInput?: (db: Executor, input: Input) => Promise<void>;
 }
