@@ -1,3 +1,9 @@
-import type { Route } from '../../common/route';
+import { reportEndpoints } from '@salpim/contract/reports';
+import { defineRoute } from '../../common/route';
+import { createReport } from './reports.service';
 
-export const reportRoutes: Route[] = [];
+export const reportRoutes = [
+  defineRoute(reportEndpoints.create, (services, { user, body }) =>
+    createReport(services, user, body),
+  ),
+];
