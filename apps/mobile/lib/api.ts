@@ -1,4 +1,4 @@
-import { authEndpoints } from '@salpim/contract/auth';
+import { authEndpoints, authErrors } from '@salpim/contract/auth';
 import { ApiError, createApiClient, type CallApi } from '@salpim/contract/client';
 import { getDevice } from '../device/device';
 import { clearSession, getSession, saveSession } from '../store/session';
@@ -17,18 +17,22 @@ async function refreshSession(): Promise<boolean> {
   const refreshToken = getSession()?.refreshToken;
   if (!refreshToken) return false;
 
-  const session = await callApi(authEndpoints.refresh, { body: { refreshToken } }).catch(
+  const result = await callApi(authEndpoints.refresh, { body: { refreshToken } }).catch(
     (error: unknown) => {
       // Only the server's refusal ends a session; a network failure never does.
-      if (error instanceof ApiError && error.status === 401) return null;
+      if (error instanceof ApiError && error.status === 401) return error;
       throw error;
     },
   );
   const hasSignedOutMeanwhile = getSession()?.refreshToken !== refreshToken;
   if (hasSignedOutMeanwhile) return false;
 
-  await (session ? saveSession(session) : clearSession('expired'));
-  return session !== null;
+  if (result instanceof ApiError) {
+    await clearSession(result.code === authErrors.account_erased.code ? 'signed-out' : 'expired');
+    return false;
+  }
+  await saveSession(result);
+  return true;
 }
 
 export const callApi: CallApi = createApiClient({

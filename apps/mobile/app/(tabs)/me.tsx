@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../features/shell/NotFoundScreen';
+export { MeScreen as default } from '../../features/account/MeScreen';

@@ -1,5 +1,6 @@
 import { accountEndpoints, type UserUpdate } from '@salpim/contract/account';
 import { useQuery } from '@tanstack/react-query';
+import { getDevice } from '../../device/device';
 import { callApi } from '../../lib/api';
 import { keepOffline } from '../../lib/offline-cache';
 import { getSession, saveUser } from '../../store/session';
@@ -26,5 +27,22 @@ export function useServiceInfo() {
     ...keepOffline('reading'),
     queryKey: ['service-info'],
     queryFn: ({ signal }) => callApi(accountEndpoints.getServiceInfo, { signal }),
+  });
+}
+
+export async function requestDeletion(): Promise<void> {
+  await saveUser(await callApi(accountEndpoints.requestDeletion));
+}
+
+export async function cancelDeletion(): Promise<void> {
+  await saveUser(await callApi(accountEndpoints.cancelDeletion));
+}
+
+export async function shareDataExport(): Promise<void> {
+  const data = await callApi(accountEndpoints.exportData);
+  await getDevice().fileSharer.shareFile({
+    name: 'salpim-data.json',
+    mimeType: 'application/json',
+    content: JSON.stringify(data, null, 2),
   });
 }

@@ -1,0 +1,1 @@
+export { DoctorApplicationScreen as default } from '../../features/doctor-application/DoctorApplicationScreen';
