@@ -4,7 +4,13 @@ import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import { facilityParamsSchema, facilitySchema } from './facilities';
 import { scheduleInputSchema } from './schedule-input';
-import { createListSchema, flagSchema, pageQuerySchema, searchTextSchema } from './schemas';
+import {
+  createListSchema,
+  facilityIdSchema,
+  flagSchema,
+  pageQuerySchema,
+  searchTextSchema,
+} from './schemas';
 import { withMessage } from './validation';
 
 export const OVERRIDE_FIELDS = ['phone', 'schedule', 'screenings'] as const;
@@ -38,6 +44,7 @@ export const facilityEditSchema = z.object({
 export type FacilityEdit = z.output<typeof facilityEditSchema>;
 
 const staffFacilityQuerySchema = pageQuerySchema.extend({
+  cursor: facilityIdSchema.optional(),
   /** Part of a name, its initial consonants, or an id. */
   q: searchTextSchema.optional(),
   kind: z.enum(FACILITY_KINDS).optional(),

@@ -18,13 +18,14 @@ const NEIGHBORHOOD_PATTERN = /^[가-힣][가-힣\d.·]*([읍면동]|\d가)$/;
 // Wings of a building, such as 상가동 and 제1동, end like neighbourhoods.
 const BUILDING_WING_PATTERN =
   /^([가나다라비씨]|에이|제\d+|.*(상가|빌딩|아파트|타워|본관|별관).*|.*\d{3})동$/;
-const ROAD_PATTERN = /(\S+[로길](?: \d+[가-힣]{0,2}길)?) ?(?:지하 ?)?(\d+)(?:-(\d+))?(?![\d가-힣])/;
+const ROAD_PATTERN =
+  /(\S+(?:로|길|거리)(?: \d+[가-힣]{0,2}길)?) ?(?:지하 ?)?(\d+)(?:-(\d+))?(?![\d가-힣])/;
 
 function isNeighborhood(word: string): boolean {
   return NEIGHBORHOOD_PATTERN.test(word) && !BUILDING_WING_PATTERN.test(word);
 }
 
-/** The neighbourhood follows the district or, in a road address, opens a closing parenthesis. */
+/** The neighbourhood follows the district or, in a road address, starts the last parenthesis. */
 function findNeighborhood(words: string[]): string | null {
   const parenthesized = Array.from(
     words.join(' ').matchAll(/\( ?([^(), ]+)/g),

@@ -5,12 +5,10 @@ import {
   type OpeningSchedule,
 } from '@salpim/domain/facility';
 import { SPECIALTIES } from '@salpim/domain/specialties';
-import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
   doublePrecision,
-  index,
   integer,
   jsonb,
   pgTable,
@@ -51,12 +49,7 @@ export const facilities = pgTable(
     closedAt: instantColumn(),
     updatedAt: instantColumn().notNull(),
   },
-  (table) => [
-    uniqueIndex().on(table.source, table.sourceKey),
-    index('facilities_closed_index')
-      .on(table.id)
-      .where(sql`closed_at is not null`),
-  ],
+  (table) => [uniqueIndex().on(table.source, table.sourceKey)],
 );
 
 const facilityIdColumn = () =>

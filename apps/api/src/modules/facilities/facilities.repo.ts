@@ -1,9 +1,6 @@
-import { and, eq, gt, inArray, isNotNull, isNull, not, or, sql, type SQL } from 'drizzle-orm';
+import { eq, gt, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import type { StaffFacilityQuery } from '@salpim/contract/facilities-staff';
-import type { Page } from '@salpim/contract/schemas';
 import type { Executor } from '../../db/client';
-import { createKeyset } from '../../db/keyset';
 import {
   facilities,
   facilityHours,
@@ -24,8 +21,6 @@ export interface FacilityRecord {
   screeningRows: (typeof facilityScreenings.$inferSelect)[];
   override: typeof facilityOverrides.$inferSelect | undefined;
 }
-
-const keyset = createKeyset('asc', { id: facilities.id });
 
 /** Binds `ids` as one array parameter; `inArray` would bind one parameter for each id. */
 function isAnyOf(column: PgColumn, ids: number[]): SQL {
@@ -58,8 +53,7 @@ async function loadRecords(db: Executor, rows: FacilityRow[]): Promise<FacilityR
 }
 
 export async function findFacilityRecord(db: Executor, id: number) {
-  const rows = await db.select().from(facilities).where(eq(facilities.id, id));
-  const [record] = await loadRecords(db, rows);
+  const [record] = await listFacilityRecords(db, [id]);
   return record;
 }
 
@@ -73,38 +67,22 @@ export async function listFacilityRecordsAfter(db: Executor, afterId: number, li
   return loadRecords(db, rows);
 }
 
-function isOverridden(db: Executor): SQL {
-  const { facilityId, phone, schedule, screenings } = facilityOverrides;
-  return inArray(
-    facilities.id,
-    db
-      .select({ facilityId })
-      .from(facilityOverrides)
-      .where(or(isNotNull(phone), isNotNull(schedule), isNotNull(screenings))),
-  );
-}
-
-/** `ids`, when given, restricts the page to those facilities. */
-export async function getFacilityRecordPage(
-  db: Executor,
-  { kind, closed, overridden, cursor, limit }: StaffFacilityQuery,
-  ids: number[] | undefined,
-): Promise<Page<FacilityRecord>> {
-  const conditions = [keyset.getCondition(cursor)];
-  if (ids) conditions.push(isAnyOf(facilities.id, ids));
-  if (kind) conditions.push(eq(facilities.kind, kind));
-  if (closed !== undefined) conditions.push((closed ? isNotNull : isNull)(facilities.closedAt));
-  if (overridden !== undefined)
-    conditions.push(overridden ? isOverridden(db) : not(isOverridden(db)));
-
+export async function listFacilityRecords(db: Executor, ids: number[]): Promise<FacilityRecord[]> {
   const rows = await db
     .select()
     .from(facilities)
-    .where(and(...conditions))
-    .orderBy(...keyset.orderBy)
-    .limit(limit + 1);
-  const page = keyset.toPage(rows, limit, (row) => row);
-  return { ...page, items: await loadRecords(db, page.items) };
+    .where(isAnyOf(facilities.id, ids))
+    .orderBy(facilities.id);
+  return loadRecords(db, rows);
+}
+
+export async function getOverriddenIds(db: Executor): Promise<Set<number>> {
+  const { facilityId, phone, schedule, screenings } = facilityOverrides;
+  const rows = await db
+    .select({ facilityId })
+    .from(facilityOverrides)
+    .where(or(isNotNull(phone), isNotNull(schedule), isNotNull(screenings)));
+  return new Set(rows.map((row) => row.facilityId));
 }
 
 /** Returns false, and changes nothing, unless the stored version precedes `override.version`. */

@@ -5,20 +5,24 @@ import {
   type StaffFacility,
   type StaffFacilityQuery,
 } from '@salpim/contract/facilities-staff';
-import { facilityIdSchema, type Page } from '@salpim/contract/schemas';
+import type { Page } from '@salpim/contract/schemas';
 import { HttpError, requireFound } from '../../common/http-error';
 import type { Services } from '../../common/services';
 import type { Executor } from '../../db/client';
 import { recordAuditEntry } from '../audit/audit.service';
 import {
   findFacilityRecord,
-  getFacilityRecordPage,
+  getOverriddenIds,
+  listFacilityRecords,
   saveOverride,
   type FacilityRecord,
 } from './facilities.repo';
 import { bumpFacilityRevision } from './facility-revision.service';
 import { toFacility } from './facility-views';
 import { matchesName, parseNamePattern } from './search-index/name-index';
+
+// Shorter numbers, such as 365, occur in names.
+const ID_SEARCH_PATTERN = /^\d{8,9}$/;
 
 function toStaffFacility(record: FacilityRecord): StaffFacility {
   return {
@@ -28,20 +32,41 @@ function toStaffFacility(record: FacilityRecord): StaffFacility {
   };
 }
 
-function findMatchingIds({ facilityCatalog }: Services, text: string): number[] {
-  const pattern = parseNamePattern(text);
-  const candidates = facilityCatalog.getSnapshot().index.names.listCandidates(pattern);
-  const ids = candidates.filter((entry) => matchesName(entry, pattern)).map((entry) => entry.id);
-  return facilityIdSchema.safeParse(text).success ? [Number(text), ...ids] : ids;
+/** Returns up to `limit + 1` ids after the cursor, in ascending order. */
+async function findMatchingIds({ db, facilityCatalog }: Services, query: StaffFacilityQuery) {
+  const { q = '', kind, closed, overridden, limit } = query;
+  const overriddenIds = overridden === undefined ? undefined : await getOverriddenIds(db);
+  const searchedId = ID_SEARCH_PATTERN.test(q) ? Number(q) : undefined;
+  const pattern = parseNamePattern(searchedId ? '' : q);
+  const afterId = Number(query.cursor ?? 0);
+
+  const ids: number[] = [];
+  for (const entry of facilityCatalog.getSnapshot().index.names.listCandidates(pattern)) {
+    const isMatch =
+      entry.id > afterId &&
+      (!searchedId || entry.id === searchedId) &&
+      (!kind || entry.tags.has(kind) || entry.tags.has(`closed:${kind}`)) &&
+      (closed === undefined || entry.tags.has('active') !== closed) &&
+      (!overriddenIds || overriddenIds.has(entry.id) === overridden) &&
+      matchesName(entry, pattern);
+    if (isMatch) ids.push(entry.id);
+    if (ids.length > limit) break;
+  }
+  return ids;
 }
 
+/** The index finds the ids, and the database supplies the current values. */
 export async function listStaffFacilities(
   services: Services,
   query: StaffFacilityQuery,
 ): Promise<Page<StaffFacility>> {
-  const ids = query.q ? findMatchingIds(services, query.q) : undefined;
-  const page = await getFacilityRecordPage(services.db, query, ids);
-  return { ...page, items: page.items.map(toStaffFacility) };
+  const ids = await findMatchingIds(services, query);
+  const pageIds = ids.slice(0, query.limit);
+  const records = await listFacilityRecords(services.db, pageIds);
+  return {
+    items: records.map(toStaffFacility),
+    nextCursor: ids.length > pageIds.length ? String(pageIds.at(-1)) : undefined,
+  };
 }
 
 export async function getStaffFacility(db: Executor, id: string): Promise<StaffFacility> {

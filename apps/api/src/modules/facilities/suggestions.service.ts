@@ -7,6 +7,7 @@ import type { CatalogSnapshot } from './facility-catalog';
 import { toFacilityResult } from './search-index/index-entry';
 import { parseNamePattern } from './search-index/name-index';
 import { planQuery } from './search-index/query-plan';
+import { createLinearIndex } from './search-index/spatial-index';
 import { listRequiredTags } from './search-index/tags';
 import { getSearchCenter } from './search.service';
 
@@ -27,15 +28,8 @@ export function lookupFacilities(
   const { spatialIndex, isMatch } = planQuery(index, { tags: listRequiredTags(query), name });
   const circle = { center: getSearchCenter(query), radiusM: Infinity };
 
-  // No name is one character long, and looking for one would scan the whole index.
-  const exactMatches =
-    name.key.length > 1
-      ? spatialIndex.findNearest(
-          circle,
-          query.limit,
-          (entry) => entry.nameKey === name.key && isMatch(entry),
-        )
-      : [];
+  const exactIndex = createLinearIndex(index.names.listExactMatches(name));
+  const exactMatches = exactIndex.findNearest(circle, query.limit, isMatch);
   const otherMatches = spatialIndex
     .findNearest(circle, query.limit, isMatch)
     .filter(({ entry }) => !exactMatches.some((match) => match.entry === entry));

@@ -42,11 +42,14 @@ export function createAreaIndex(areas: AreaEntry[]) {
   /** Finds the areas for which one part of `text` is in `lookup` and the rest names their parents. */
   function findMatches(text: string, lookup: Map<string, AreaEntry[]>): AreaEntry[] {
     const textKey = toAreaKey(text);
+    const isKorean = /[가-힣]/.test(textKey);
     const matches = new Set<AreaEntry>();
     for (let start = 0; start < textKey.length; start++) {
       for (let end = start + 1; end <= textKey.length; end++) {
         const part = textKey.slice(start, end);
         if (!areasByPrefix.has(part)) break;
+        // Korean names the parents first, and one syllable after them is too weak a match.
+        if (isKorean && (end < textKey.length || (start > 0 && part.length === 1))) continue;
         const rest = textKey.slice(0, start) + textKey.slice(end);
         for (const area of lookup.get(part) ?? []) {
           if (isComposedOf(rest, area.parentKeys, MAX_PARENT_COUNT)) matches.add(area);

@@ -1,5 +1,4 @@
 import { toSearchKey } from '@salpim/domain/text';
-import { getOrCreate } from '../maps';
 import type { IndexEntry } from './index-entry';
 
 export interface NamePattern {
@@ -19,38 +18,51 @@ export function matchesName(entry: IndexEntry, { field, key }: NamePattern): boo
   return entry[field].includes(key);
 }
 
-/** Returns each pair of adjacent UTF-16 code units as one integer, which hashes faster than a string. */
-function listBigrams(text: string): number[] {
-  const bigrams: number[] = [];
-  for (let index = 1; index < text.length; index++) {
-    bigrams.push((text.charCodeAt(index - 1) << 16) | text.charCodeAt(index));
+// Marks both ends of a name. Search keys contain no whitespace, so it cannot occur inside one.
+const BOUNDARY = ' ';
+
+/** Returns each UTF-16 code unit and each adjacent pair as an integer, which hashes quickly. */
+function listNgrams(text: string): number[] {
+  const ngrams: number[] = [];
+  for (let index = 0; index < text.length; index++) {
+    const codeUnit = text.charCodeAt(index);
+    ngrams.push(codeUnit);
+    if (index > 0) ngrams.push((text.charCodeAt(index - 1) << 16) | codeUnit);
   }
-  return bigrams;
+  return ngrams;
 }
 
-/** An inverted index of bigrams, which unlike trigrams cover two-syllable Korean words. */
+/** An inverted index of unigrams and bigrams, which unlike trigrams cover short Korean words. */
 export function createNameIndex() {
   const allEntries: IndexEntry[] = [];
-  const entriesByBigram = new Map<number, IndexEntry[]>();
+  const entriesByNgram = new Map<number, IndexEntry[]>();
+
+  function listEntriesWithRarestNgram(text: string): IndexEntry[] {
+    return listNgrams(text)
+      .map((ngram) => entriesByNgram.get(ngram) ?? [])
+      .reduce(
+        (shortest, entries) => (entries.length < shortest.length ? entries : shortest),
+        allEntries,
+      );
+  }
 
   return {
     addEntry(entry: IndexEntry): void {
       allEntries.push(entry);
-      for (const bigram of [...listBigrams(entry.nameKey), ...listBigrams(entry.nameInitials)]) {
-        const entries = getOrCreate(entriesByBigram, bigram, () => []);
-        if (entries.at(-1) !== entry) entries.push(entry);
+      for (const ngram of listNgrams(BOUNDARY + entry.nameKey + BOUNDARY + entry.nameInitials)) {
+        const entries = entriesByNgram.get(ngram);
+        if (!entries) entriesByNgram.set(ngram, [entry]);
+        else if (entries[entries.length - 1] !== entry) entries.push(entry);
       }
     },
 
-    /** Returns a superset of the matches: the entries that contain the pattern's rarest bigram. */
-    listCandidates({ key }: NamePattern): IndexEntry[] {
-      return listBigrams(key)
-        .map((bigram) => entriesByBigram.get(bigram) ?? [])
-        .reduce(
-          (shortest, entries) => (entries.length < shortest.length ? entries : shortest),
-          allEntries,
-        );
-    },
+    /** Returns a superset of the entries that match, in insertion order. */
+    listCandidates: ({ key }: NamePattern) => listEntriesWithRarestNgram(key),
+
+    listExactMatches: ({ key }: NamePattern) =>
+      listEntriesWithRarestNgram(BOUNDARY + key + BOUNDARY).filter(
+        (entry) => entry.nameKey === key,
+      ),
   };
 }
 

@@ -3,19 +3,20 @@ import type { FacilitySearchQuery } from '@salpim/contract/facility-query';
 import type { FacilityKind, Screening } from '@salpim/domain/facility';
 import type { Specialty } from '@salpim/domain/specialties';
 
-/** A property that a search can require. Each tag has its own spatial index. */
+/** A property that a search can require. Each searchable tag has its own spatial index. */
 export type Tag =
   | 'active'
   | FacilityKind
+  | `closed:${FacilityKind}`
   | 'general'
   | 'emergency'
   | `screening:${Screening}`
   | `specialty:${Specialty}`
   | `specialist:${Specialty | 'any'}`;
 
-/** A closed facility has no tags, so no public search matches it. */
+/** A closed facility has one tag, which no public search asks for. */
 export function listFacilityTags(facility: Facility): Tag[] {
-  if (facility.closedAt) return [];
+  if (facility.closedAt) return [`closed:${facility.kind}`];
   const tags: Tag[] = ['active', facility.kind];
   if (facility.category === 'general' || facility.category === 'advanced') tags.push('general');
   if (facility.hasEmergencyRoom) tags.push('emergency');
