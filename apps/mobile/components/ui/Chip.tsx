@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../lib/theme';
 import { RADII, SPACING } from '../../lib/tokens';
@@ -50,9 +50,10 @@ export function Chip({
 }
 
 /** One scrolling line of chips. It extends over its parent's gutter to the screen's edges. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
