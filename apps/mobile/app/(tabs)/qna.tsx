@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../features/shell/NotFoundScreen';
+export { QuestionListScreen as default } from '../../features/questions/QuestionListScreen';
