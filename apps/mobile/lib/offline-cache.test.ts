@@ -1,3 +1,4 @@
+import { ApiError } from '@salpim/contract/client';
 import {
   clearCachedQueries,
   keepOffline,
@@ -51,6 +52,15 @@ test('a group past its budget evicts only its own oldest entry', async () => {
 test('clearCachedQueries removes stored queries', async () => {
   await fetchData('article', 'text', keepOffline('reading'));
   await clearCachedQueries();
+  await restartApp();
+
+  expect(queryClient.getQueryData(['article'])).toBeUndefined();
+});
+
+test('a 404 removes the stored copy', async () => {
+  await fetchData('article', 'text', keepOffline('reading'));
+  const queryFn = () => Promise.reject(new ApiError(404, { code: 'not_found', message: '' }));
+  await queryClient.prefetchQuery({ queryKey: ['article'], queryFn, ...keepOffline('reading') });
   await restartApp();
 
   expect(queryClient.getQueryData(['article'])).toBeUndefined();

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hashKey, type QueryKey } from '@tanstack/react-query';
+import { isNotFoundError } from './errors';
 import { queryClient } from './query-client';
 
 const KEY_PREFIX = 'salpim.cache.v1:';
@@ -58,6 +59,12 @@ async function storeQuery(stored: StoredQuery): Promise<void> {
   if (entries.has(storageKey)) await AsyncStorage.setItem(storageKey, json);
 }
 
+async function removeStoredQuery(queryKey: QueryKey): Promise<void> {
+  const storageKey = KEY_PREFIX + hashKey(queryKey);
+  entries.delete(storageKey);
+  await AsyncStorage.removeItem(storageKey);
+}
+
 async function listStorageKeys(): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
 }
@@ -82,15 +89,20 @@ export async function restoreOfflineCache(): Promise<void> {
 /** Stores every `keepOffline` query as it changes. Returns the function that unsubscribes. */
 export function persistOfflineQueries(): () => void {
   return queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
     const { meta, state } = event.query;
     const group = meta?.offlineGroup as CacheGroup | undefined;
-    if (!group) return;
+    if (event.type !== 'updated' || !group) return;
+
     const queryKey = event.query.queryKey as QueryKey;
-    // A failed write loses only a copy of server data.
-    storeQuery({ group, queryKey, updatedAt: state.dataUpdatedAt, data: state.data }).catch(
-      () => undefined,
-    );
+    // A failed write affects only a copy of server data.
+    const ignoreError = () => undefined;
+    if (event.action.type === 'success') {
+      storeQuery({ group, queryKey, updatedAt: state.dataUpdatedAt, data: state.data }).catch(
+        ignoreError,
+      );
+    } else if (event.action.type === 'error' && isNotFoundError(state.error)) {
+      removeStoredQuery(queryKey).catch(ignoreError);
+    }
   });
 }
 

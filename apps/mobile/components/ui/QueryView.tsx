@@ -1,7 +1,6 @@
-import { ApiError } from '@salpim/contract/client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage, isOfflineError } from '../../lib/errors';
+import { getErrorMessage, isNotFoundError, isOfflineError } from '../../lib/errors';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { NotFoundState } from './NotFoundState';
 import { Notice } from './Notice';
@@ -13,10 +12,6 @@ export interface QueryState<Data> {
   error: Error | null;
   isFetching: boolean;
   refetch: () => unknown;
-}
-
-function isNotFoundError(error: Error): boolean {
-  return error instanceof ApiError && (error.status === 404 || 'id' in error.fields);
 }
 
 /** Draws a query that has no data: loading, offline, not found or failed. */
@@ -76,7 +71,7 @@ interface QueryViewProps<Data> {
 }
 
 export function QueryView<Data>({ query, skeletonRows, empty, children }: QueryViewProps<Data>) {
-  const wasRemoved = query.error !== null && isNotFoundError(query.error);
+  const wasRemoved = isNotFoundError(query.error);
   if (query.data === undefined || wasRemoved)
     return <QueryFallback query={query} skeletonRows={skeletonRows} />;
   return (
