@@ -4,7 +4,11 @@ import packageJson from './package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/cli.ts'],
+  entryPoints: {
+    main: 'src/main.ts',
+    cli: 'src/cli.ts',
+    'import-worker': 'src/modules/imports/runs/import-worker.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

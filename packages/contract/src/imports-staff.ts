@@ -102,6 +102,16 @@ export type ImportRunQuery = z.output<typeof importRunQuerySchema>;
 
 export const importErrors = defineErrors({
   import_empty: { status: 422, ko: '파일을 먼저 올려 주세요.', en: 'Upload a file first.' },
+  import_not_previewed: {
+    status: 422,
+    ko: '미리 보기를 먼저 실행해 주세요.',
+    en: 'Run the preview first.',
+  },
+  import_busy: {
+    status: 409,
+    ko: '다른 가져오기가 진행 중이에요. 끝난 뒤 다시 시도해 주세요.',
+    en: 'Another import is running. Try again when it has finished.',
+  },
   import_too_large: {
     status: 413,
     ko: `한 번에 파일 ${MAX_IMPORT_RUN_FILES}개, 합계 ${MAX_IMPORT_RUN_MB}MB까지 가져올 수 있어요.`,

@@ -6,7 +6,7 @@ import { ImportError, REFUSALS } from '../import-error';
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
 const MAX_CELL_COUNT = 6_000_000;
-const MAX_ROW_COUNT = 1_100_000;
+const MAX_LINE_COUNT = 1_000_000;
 const FIXED_WIDTH_SAMPLE_ROWS = 20;
 
 const PARSE_OPTIONS = {
@@ -46,25 +46,25 @@ function isLastRowIncomplete(rows: string[][]): boolean {
   return isFixedWidthDecimal && (lastRow.at(-1) ?? '').length < width;
 }
 
+function countOccurrences(text: string, character: string): number {
+  let count = 0;
+  for (let index = text.indexOf(character); index >= 0; index = text.indexOf(character, index + 1))
+    count += 1;
+  return count;
+}
+
 function parseRows(
   fileName: string,
   text: string,
   delimiter: string,
   headerIndex: number,
 ): string[][] {
-  let cellCount = 0;
+  const lineCount = Math.max(countOccurrences(text, '\n'), countOccurrences(text, '\r'));
+  if (lineCount > MAX_LINE_COUNT || countOccurrences(text, delimiter) > MAX_CELL_COUNT) {
+    throw new ImportError(REFUSALS.tooMuchContent, fileName);
+  }
   try {
-    return parse(text, {
-      ...PARSE_OPTIONS,
-      delimiter,
-      from_line: headerIndex + 1,
-      on_record: (row, { records }) => {
-        cellCount += row.length;
-        if (cellCount > MAX_CELL_COUNT || records > MAX_ROW_COUNT)
-          throw new ImportError(REFUSALS.tooMuchContent, fileName);
-        return row;
-      },
-    });
+    return parse(text, { ...PARSE_OPTIONS, delimiter, from_line: headerIndex + 1 });
   } catch (error) {
     // With PARSE_OPTIONS, the only syntax error left is a quote that never closes.
     throw error instanceof CsvError ? new ImportError(REFUSALS.truncated, fileName) : error;

@@ -14,6 +14,9 @@ const EXPECTED_DATE = { ko: 'YYYY-MM-DD 형식의 날짜', en: 'a date as YYYY-M
 // Control and zero-width characters, and unpaired surrogates, which PostgreSQL cannot store.
 const INVISIBLE_PATTERN = /(?![\t\n\r])[\p{Cc}\p{Cf}\p{Cs}]/gu;
 
+// Most cells are one word of ASCII or composed Hangul, and skip the slower cleaning.
+const CLEAN_WORD_PATTERN = /^[!-~가-힣]*$/;
+
 export interface Row {
   /** As a spreadsheet shows it, counted from 1. */
   number: number;
@@ -29,6 +32,7 @@ export function toColumnKey(name: string): string {
 }
 
 function cleanText(text: string): string {
+  if (CLEAN_WORD_PATTERN.test(text)) return text;
   return text.replace(INVISIBLE_PATTERN, '').replace(/\s+/g, ' ').trim().normalize('NFC');
 }
 

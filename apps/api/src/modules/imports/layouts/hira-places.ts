@@ -67,7 +67,7 @@ export function parseHiraPlaces(table: Table) {
         address,
         neighborhood: neighborhoodColumn.readText(row) || parseAddress(address).neighborhood,
         phone,
-        ...(websiteColumn.isPresent && { website: normalizeWebsite(websiteColumn.readText(row)) }),
+        website: normalizeWebsite(websiteColumn.readText(row)),
       },
     };
   }

@@ -1,5 +1,5 @@
 // A comma inside parentheses or between locants, as in 메틸-N,S-디아세틸시스테인, is part of a name.
-const SEPARATOR_PATTERN = /\||(?!(?<=\b[A-Z\d]),[A-Z\d][-,]),(?![^(]*\))/;
+const SEPARATOR_PATTERN = /\||(?!(?<=(?:^|[-,])[A-Z\d]),[A-Z\d][-,]),(?![^(]*\))/;
 
 // These words describe how a substance is processed (coated, granulated, micronised, dried or
 // diluted). Salts and esters are different substances and stay in the name.

@@ -20,7 +20,7 @@ const SECTION_COLUMNS: Record<LeafletSectionKind, [string, ...string[]]> = {
 };
 
 // Many cells lost their line breaks: "보관하십시오.어린이의 …".
-const JOINED_SENTENCE_PATTERN = /(?<=(?:니다|시오)\.)(?=[가-힣\dA-Za-z])/;
+const JOINED_SENTENCE_PATTERN = /(?<=(?:니다|시오)\.)(?=[\p{L}\d])/u;
 
 const EXPECTED_ID = { ko: '숫자로만 된 품목일련번호', en: 'an item number in plain digits' };
 

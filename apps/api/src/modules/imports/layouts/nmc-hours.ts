@@ -76,14 +76,17 @@ export function parseNmcHours(table: Table) {
   const records = rows.flatMap((row) => {
     const name = nameColumn.readText(row);
     const coordinates = parseCoordinates(latColumn.readText(row), lngColumn.readText(row));
-    if (coordinates) return { name, coordinates, hours: readHours(row) };
+    if (coordinates)
+      return { name, coordinates, hours: readHours(row), date: dateColumn.readDate(row) ?? '' };
     table.addNote('no_coordinates', name);
     return [];
   });
   if (records.length === 0) throw new ImportError(REFUSALS.noUsableCoordinates, table.name);
+  // Newest first, so that a place that is listed twice takes its latest row.
+  records.sort((first, second) => second.date.localeCompare(first.date));
   return {
     layout: 'nmcHours' as const,
     records,
-    statedDate: getLatestDate(rows.map(dateColumn.readDate)),
+    statedDate: getLatestDate(records.map((record) => record.date)),
   };
 }

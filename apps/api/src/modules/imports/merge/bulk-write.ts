@@ -6,6 +6,7 @@ import type { Executor } from '../../../db/client';
 import type { WriteCounts } from '../import-report';
 
 const BATCH_SIZE = 2000;
+const DATE_PROPERTIES = ['sourceDate', 'updatedAt'];
 
 const toColumn = (property: string) => sql.identifier(toSnakeCase(property));
 const toValue = (property: string) => sql`input.${sql.identifier(property)}`;
@@ -57,14 +58,18 @@ export interface RowChange<Row> {
   next: Row | undefined;
 }
 
-export function classifyChange({ stored, next }: RowChange<object>): keyof WriteCounts {
+export function classifyChange<Row extends object>({
+  stored,
+  next,
+}: RowChange<Row>): keyof WriteCounts {
   if (!stored) return 'added';
   if (!next) return 'removed';
-  if (isDeepStrictEqual(stored, next)) return 'unchanged';
-  const ignored = { sourceDate: null, updatedAt: null };
-  return isDeepStrictEqual({ ...stored, ...ignored }, { ...next, ...ignored })
-    ? 'redated'
-    : 'changed';
+  const properties = Object.keys(next) as (keyof Row & string)[];
+  const differing = properties.filter(
+    (property) => !isDeepStrictEqual(stored[property], next[property]),
+  );
+  if (differing.length === 0) return 'unchanged';
+  return differing.every((property) => DATE_PROPERTIES.includes(property)) ? 'redated' : 'changed';
 }
 
 /** Writes only the rows that differ. */

@@ -5,7 +5,7 @@ import type { WriteCounts } from '../import-report';
 import { selectTables, type ParsedTable } from '../parse-file';
 import { classifyChange, writeChanges, type RowChange } from './bulk-write';
 import { applyPlaceList, type Place, type PlaceMap } from './place-list';
-import { getRegionKey } from './place-matching';
+import { getRegion } from './place-matching';
 import type { MergeContext } from './releases';
 
 // Dental and nursing hospitals also report emergency beds, but take no emergencies.
@@ -21,8 +21,8 @@ function applyAttributes<Value>(
   for (const [key, value] of records) {
     const place = places.get(key);
     if (!place) table.addNote('unknown_key', key);
-    else if (watermarks.admitRow(table, getRegionKey(place)))
-      places.set(key, { ...place, ...getAttributes(value, place) });
+    else if (watermarks.admitRow(table, place.kind, getRegion(place)))
+      places.set(key, Object.assign({ ...place }, getAttributes(value, place)));
   }
 }
 

@@ -14,7 +14,7 @@ export async function mergeStations({
   );
   const listed = new Map(
     selectTables(tables, 'stations').flatMap((table) =>
-      [...table.records].filter(([key]) => watermarks.admitRow(table, key)),
+      [...table.records].filter(([key]) => watermarks.admitRow(table, 'seoul', key)),
     ),
   );
   const changes = [...listed].map(([key, next]) => ({ stored: storedByKey.get(key), next }));

@@ -1,7 +1,7 @@
 import type { facilities } from '../../../db/schema/facilities';
 import { ImportError, REFUSALS } from '../import-error';
 import type { TableOf } from '../parse-file';
-import { createPlaceMatcher, getDistrictKey, getRegionKey } from './place-matching';
+import { createPlaceMatcher, getDistrictKey, getRegion } from './place-matching';
 import { isFullRelease, type MergeContext } from './releases';
 
 /** A new place has no id yet. */
@@ -9,18 +9,6 @@ export type Place = Omit<typeof facilities.$inferSelect, 'id'> & { id?: number }
 
 /** The state of HIRA's places as the run proceeds, by source key. */
 export type PlaceMap = Map<string, Place>;
-
-const NEW_PLACE_DEFAULTS = {
-  source: 'hira' as const,
-  website: null,
-  specialties: [],
-  specialistSpecialties: [],
-  departments: [],
-  bedCount: null,
-  hasEmergencyRoom: false,
-  emergencyPhone: null,
-  closedAt: null,
-};
 
 /** Returns the stored places that the table lists under another key, each with that key. */
 function findRekeyedPlaces(places: PlaceMap, table: TableOf<'places'>): Map<Place, string> {
@@ -32,7 +20,9 @@ function findRekeyedPlaces(places: PlaceMap, table: TableOf<'places'>): Map<Plac
     [...places.values()].filter((place) => !table.records.has(place.sourceKey)),
   );
   for (const [key, { coordinates, values }] of newRecords) {
-    const [place, ...others] = coordinates ? matcher.listNearby(values.name, coordinates) : [];
+    const nearby = coordinates ? matcher.listNearby(values.name, coordinates) : [];
+    const [place, ...others] =
+      nearby.length > 1 ? nearby.filter(({ address }) => address === values.address) : nearby;
     if (place?.kind === values.kind && others.length === 0 && !rekeyed.has(place))
       rekeyed.set(place, key);
   }
@@ -68,15 +58,30 @@ function upsertPlaces(
       addNote('no_coordinates', values.name);
       continue;
     }
+    // Spelled out, because V8 is slow to merge several spreads into 100,000 objects.
     const place: Place = {
-      ...NEW_PLACE_DEFAULTS,
-      updatedAt: now,
-      ...previous,
-      ...values,
+      id: previous?.id,
+      source: 'hira',
       sourceKey,
       sourceDate: releaseDate ?? previous?.sourceDate ?? today,
+      kind: values.kind,
+      category: values.category,
+      typeName: values.typeName,
+      name: values.name,
+      address: values.address,
+      neighborhood: values.neighborhood,
+      phone: values.phone,
+      website: values.website,
       lat: point.lat,
       lng: point.lng,
+      specialties: previous?.specialties ?? [],
+      specialistSpecialties: previous?.specialistSpecialties ?? [],
+      departments: previous?.departments ?? [],
+      bedCount: previous?.bedCount ?? null,
+      hasEmergencyRoom: previous?.hasEmergencyRoom ?? false,
+      emergencyPhone: previous?.emergencyPhone ?? null,
+      closedAt: previous?.closedAt ?? null,
+      updatedAt: previous?.updatedAt ?? now,
     };
     if (place.closedAt && releaseDate) {
       place.closedAt = null;
@@ -119,9 +124,14 @@ export function applyPlaceList(
 ): void {
   const records = new Map(
     [...table.records].filter(([, { values }]) =>
-      context.watermarks.admitRow(table, getRegionKey(values)),
+      context.watermarks.admitRow(table, values.kind, getRegion(values)),
     ),
   );
+  // A release that is mostly outdated is superseded as a whole, also where its successor is silent.
+  if (records.size < table.records.size / 2) {
+    records.forEach(() => table.addNote('outdated'));
+    return;
+  }
   const admittedTable = { ...table, records };
   rekeyPlaces(places, admittedTable);
   closeUnlistedPlaces(context, places, admittedTable);

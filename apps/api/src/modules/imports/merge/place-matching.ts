@@ -2,6 +2,7 @@ import { parseAddress } from '@salpim/domain/address';
 import { getDistanceM } from '@salpim/domain/distance';
 import type { Coordinates } from '@salpim/domain/facility';
 import { normalizePhone } from '@salpim/domain/phone';
+import { findRegion, type Region } from '@salpim/domain/regions';
 import type { facilities } from '../../../db/schema/facilities';
 import { groupByKey } from '../group-by-key';
 
@@ -26,8 +27,8 @@ function toNameKey(name: string): string {
   return letters.replace(LEGAL_FORM_PATTERN, '').replace(OWNER_PREFIX_PATTERN, '') || name;
 }
 
-export function getRegionKey({ kind, address }: Pick<MatchablePlace, 'kind' | 'address'>): string {
-  return `${kind}:${parseAddress(address).region ?? ''}`;
+export function getRegion({ address }: { address: string }): Region | null {
+  return findRegion(address.split(' ', 1).join(''));
 }
 
 /** A city's key is a prefix of its wards' keys: "gyeonggi:성남시" of "gyeonggi:성남시분당구". */
@@ -44,7 +45,11 @@ export function createPlaceMatcher<Place extends MatchablePlace>(places: Place[]
 
   return {
     listNearby(name: string, point: Coordinates): Place[] {
-      return listByName(name).filter((place) => getDistanceM(place, point) <= MAX_MATCH_DISTANCE_M);
+      const nearby = listByName(name).filter(
+        (place) => getDistanceM(place, point) <= MAX_MATCH_DISTANCE_M,
+      );
+      const exactMatches = nearby.filter((place) => place.name === name);
+      return exactMatches.length > 0 ? exactMatches : nearby;
     },
 
     /** Matches by name or, where the name is not unique, by phone number with road address. */

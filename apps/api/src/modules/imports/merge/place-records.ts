@@ -94,13 +94,14 @@ export function planRecordChanges<Row extends PlaceRecord>(
   }
   for (const { table, source, values } of matchedTables) {
     for (const [place, value] of values) {
-      if (!watermarks.admitRow(table, `${source}:${getAreaKey(place)}`)) continue;
+      if (!watermarks.admitRow(table, source, getAreaKey(place))) continue;
       const key = toRowKey(source, place.id);
       const stored = storedByKey.get(key);
       const next = value
         ? { ...value, facilityId: place.id, source, sourceDate: table.releaseDate ?? today }
         : undefined;
-      const keepsDate = !table.releaseDate && classifyChange({ stored, next }) === 'redated';
+      const keepsDate =
+        !table.releaseDate && classifyChange<PlaceRecord>({ stored, next }) === 'redated';
       changes.set(key, { stored, next: keepsDate ? stored : next });
     }
   }

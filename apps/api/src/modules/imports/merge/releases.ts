@@ -14,13 +14,28 @@ export async function loadWatermarks(tx: Executor) {
   const stored = new Map((await tx.select().from(importWatermarks)).map((row) => [row.scope, row]));
   const current = new Map(stored);
 
+  function advanceWatermark(scope: string, releaseDate: IsoDate): IsoDate {
+    const newestDate = current.get(scope)?.releaseDate ?? '';
+    if (releaseDate <= newestDate) return newestDate;
+    current.set(scope, { scope, releaseDate });
+    return releaseDate;
+  }
+
   return {
-    /** Returns false, and notes the row, when a newer file has covered `area`. */
-    admitRow({ layout, releaseDate, addNote }: ParsedTable, area: string): boolean {
+    /**
+     * Returns false, and notes the row, when a newer file of the same `series` has covered `area`.
+     * A row whose `area` is unknown is compared with the newest file of any area.
+     */
+    admitRow(
+      { layout, releaseDate, addNote }: ParsedTable,
+      series: string,
+      area: string | null,
+    ): boolean {
       if (!releaseDate) return true;
-      const scope = `${layout}:${area}`;
-      const newestDate = current.get(scope)?.releaseDate ?? '';
-      if (releaseDate > newestDate) current.set(scope, { scope, releaseDate });
+      const nationalDate = advanceWatermark(`${layout}:${series}`, releaseDate);
+      const newestDate = area
+        ? advanceWatermark(`${layout}:${series}:${area}`, releaseDate)
+        : nationalDate;
       if (releaseDate < newestDate) addNote('outdated', `${releaseDate} < ${newestDate}`);
       return releaseDate >= newestDate;
     },
