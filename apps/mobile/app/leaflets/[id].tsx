@@ -1,0 +1,1 @@
+export { LeafletScreen as default } from '../../features/leaflets/LeafletScreen';
