@@ -3,7 +3,7 @@ import { inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Executor } from './client';
 
-const SCANNED_ROWS_PER_RESULT = 250;
+const SCANNED_ROWS_PER_RESULT = 150;
 
 // Tokens hold only letters, digits, "-" and ":", so quoting needs no escapes.
 const quoteToken = (token: string) => `'${token}'`;
