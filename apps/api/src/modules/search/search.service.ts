@@ -5,12 +5,8 @@ import type { PgSelect } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../db/client';
 import { articles, diseases, videos, type LibraryTable } from '../../db/schema/library';
 import { isPublished } from '../library/content-sql';
-import {
-  matchesContent,
-  matchesEveryWord,
-  orderByRelevance,
-  toWordPatterns,
-} from '../library/search-text';
+import { matchesContent, matchesEveryWord, orderByRelevance } from '../library/search-text';
+import { toWordPatterns } from '../library/search-words';
 import {
   ARTICLE_SUMMARY_COLUMNS,
   DISEASE_SUMMARY_COLUMNS,
