@@ -9,7 +9,7 @@ export function DiseaseRow({ disease }: { disease: DiseaseSummary }) {
     <ContentRow
       picture={<ArtworkTile artwork={TOPIC_ARTWORKS[disease.specialty]} size={48} />}
       title={disease.name}
-      description={disease.symptoms.join(' · ')}
+      description={disease.symptoms.join(', ')}
       onPress={() => router.push(`/diseases/${disease.id}`)}
     />
   );

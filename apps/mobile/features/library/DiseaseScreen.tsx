@@ -9,7 +9,7 @@ import { useDisease } from './queries';
 import { ReadingScreen } from './ReadingScreen';
 import { RelatedContent } from './RelatedContent';
 import { SearchChips } from './SearchChips';
-import { SeekCareSection } from './SeekCareSection';
+import { EmergencyCallButton, SeekCareSection } from './SeekCareSection';
 
 export function DiseaseScreen() {
   const { t } = useTranslation('library');
@@ -22,6 +22,7 @@ export function DiseaseScreen() {
         subtitle:
           aliases.length > 0 ? t('disease.aliases', { names: aliases.join(', ') }) : undefined,
       })}
+      headerActions={<EmergencyCallButton variant="outline" />}
       renderFooter={({ specialty }) => (
         <Button
           icon="location"

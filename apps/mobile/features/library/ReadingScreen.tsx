@@ -1,18 +1,50 @@
-import { ApiError } from '@salpim/contract/client';
 import type { Article, Disease } from '@salpim/contract/library';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Column } from '../../components/ui/Layout';
+import { Hero } from '../../components/ui/Hero';
+import { Column, Row } from '../../components/ui/Layout';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { isNotFoundError } from '../../lib/errors';
+import { ArtworkTile } from './Artwork';
 import { ContentBadges } from './ContentBadges';
 import { ContentProvenance } from './ContentProvenance';
-import { TopicHero } from './TopicHero';
-import { getTopic, TOPIC_ARTWORKS, useTopicName } from './topics';
+import { getTopic, TOPIC_ARTWORKS, useTopicName, type Topic } from './topics';
+
+interface Heading {
+  title: string;
+  subtitle?: string;
+}
+
+function ReadingHero({ topic, title, subtitle }: Heading & { topic: Topic }) {
+  const artwork = TOPIC_ARTWORKS[topic];
+  return (
+    <Hero tone={artwork.tone}>
+      <Row gap="md">
+        <ArtworkTile artwork={artwork} size={44} isOnTint />
+        <Text variant="label" color={artwork.tone}>
+          {useTopicName(topic)}
+        </Text>
+      </Row>
+      <Column gap="xs">
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+    </Hero>
+  );
+}
 
 interface ReadingScreenProps<Content> {
   query: UseQueryResult<Content>;
-  getHeading: (content: Content) => { title: string; subtitle?: string };
+  getHeading: (content: Content) => Heading;
+  headerActions?: ReactNode;
   renderFooter?: (content: Content) => ReactNode;
   children: (content: Content) => ReactNode;
 }
@@ -21,18 +53,17 @@ interface ReadingScreenProps<Content> {
 export function ReadingScreen<Content extends Article | Disease>({
   query,
   getHeading,
+  headerActions,
   renderFooter,
   children,
 }: ReadingScreenProps<Content>) {
-  const wasWithdrawn = query.error instanceof ApiError && query.error.status === 404;
-  const content = wasWithdrawn ? undefined : query.data;
+  const content = isNotFoundError(query.error) ? undefined : query.data;
   const topic = content ? getTopic(content) : 'general';
-  const topicName = useTopicName(topic);
   return (
     <Screen
-      title={content && topicName}
       headerTone={content && TOPIC_ARTWORKS[topic].tone}
-      hero={content && <TopicHero topic={topic} {...getHeading(content)} />}
+      headerActions={headerActions}
+      hero={content && <ReadingHero topic={topic} {...getHeading(content)} />}
       footer={content && renderFooter?.(content)}
       onRefresh={query.refetch}
     >

@@ -17,13 +17,23 @@ const LEVELS = [
   { level: 'routine', tone: 'sky', icon: 'calendar' },
 ] as const;
 
+export function EmergencyCallButton({ variant }: { variant: 'danger' | 'outline' }) {
+  const { t } = useTranslation('library');
+  return (
+    <Button
+      isCompact
+      variant={variant}
+      icon="call"
+      label={t('disease.callEmergency')}
+      onPress={() => dialPhone(EMERGENCY_NUMBER)}
+    />
+  );
+}
+
 export function SeekCareSection({ seekCare }: Pick<Disease, 'seekCare'>) {
   const { t } = useTranslation('library');
-  // 119 stays one tap away even when a disease has no emergency signs of its own.
-  const emergency =
-    seekCare.emergency.length > 0 ? seekCare.emergency : [t('disease.anyEmergency')];
-  const signs = { ...seekCare, emergency };
-  const levels = LEVELS.filter(({ level }) => signs[level].length > 0);
+  const levels = LEVELS.filter(({ level }) => seekCare[level].length > 0);
+  if (levels.length === 0) return null;
 
   return (
     <Section title={t('disease.seekCare')}>
@@ -36,7 +46,7 @@ export function SeekCareSection({ seekCare }: Pick<Disease, 'seekCare'>) {
             </Text>
           </Row>
           <Column gap="sm">
-            {signs[level].map((sign) => (
+            {seekCare[level].map((sign) => (
               <Row key={sign} align="flex-start">
                 <Text aria-hidden color={tone}>
                   •
@@ -47,14 +57,7 @@ export function SeekCareSection({ seekCare }: Pick<Disease, 'seekCare'>) {
               </Row>
             ))}
           </Column>
-          {level === 'emergency' && (
-            <Button
-              variant="danger"
-              icon="call"
-              label={t('disease.callEmergency')}
-              onPress={() => dialPhone(EMERGENCY_NUMBER)}
-            />
-          )}
+          {level === 'emergency' && <EmergencyCallButton variant="danger" />}
         </Card>
       ))}
     </Section>

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,
   },
   text: { alignSelf: 'stretch' },

@@ -4,31 +4,59 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
-import { Column } from '../../components/ui/Layout';
+import { Hero } from '../../components/ui/Hero';
+import { Column, Row } from '../../components/ui/Layout';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { Text } from '../../components/ui/Text';
 import { openFind } from '../find/open-find';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { ArtworkTile } from './Artwork';
 import { DiseaseRow } from './DiseaseRow';
 import { useSpecialtyIndex } from './queries';
 import { SymptomBrowser } from './SymptomBrowser';
-import { TopicHero } from './TopicHero';
 import { TOPIC_ARTWORKS, useTopicName } from './topics';
 
 const BROWSE_MODES = ['byDisease', 'bySymptom'] as const;
+
+function SpecialtyHero({
+  specialty,
+  diseaseCount,
+}: {
+  specialty: Specialty;
+  diseaseCount?: number;
+}) {
+  const { t } = useTranslation('library');
+  const artwork = TOPIC_ARTWORKS[specialty];
+  return (
+    <Hero tone={artwork.tone}>
+      <Row gap="md">
+        <Column gap="xs" grow>
+          <Text variant="title" role="heading" maxFontSizeMultiplier={1.2}>
+            {useTopicName(specialty)}
+          </Text>
+          {!!diseaseCount && (
+            <Text variant="small" color="textMuted">
+              {t('encyclopedia.diseaseCount', { count: diseaseCount })}
+            </Text>
+          )}
+        </Column>
+        <ArtworkTile artwork={artwork} size={72} isOnTint />
+      </Row>
+    </Hero>
+  );
+}
 
 function SpecialtyBrowser({ specialty }: { specialty: Specialty }) {
   const { t } = useTranslation('library');
   const [mode, setMode] = useState<(typeof BROWSE_MODES)[number]>('byDisease');
   const query = useSpecialtyIndex(specialty);
-  const subtitle =
-    query.data && t('encyclopedia.diseaseCount', { count: query.data.diseases.length });
   return (
     <Screen
       title={t('segments.encyclopedia')}
       headerTone={TOPIC_ARTWORKS[specialty].tone}
-      hero={<TopicHero topic={specialty} title={useTopicName(specialty)} subtitle={subtitle} />}
+      hero={<SpecialtyHero specialty={specialty} diseaseCount={query.data?.diseases.length} />}
       footer={
         <Button
           variant="tinted"

@@ -32,7 +32,7 @@ function VideoDetails({ video }: { video: Video }) {
       <Text variant="prose" color="textMuted">
         {video.description}
       </Text>
-      <SearchChips terms={video.tags} icon="pricetag-outline" />
+      {video.tags.length > 0 && <SearchChips terms={video.tags} icon="pricetag-outline" />}
     </Column>
   );
 }

@@ -20,6 +20,11 @@ const drawCross = (x: number, y: number) => `M${x - 2} ${y - 6}h4v4h4v4h-4v4h-4v
 const drawVertebra = (y: number) => `M18 ${y}h12a4 4 0 0 1 0 8H18a4 4 0 0 1 0-8z`;
 
 export const DRAWINGS = {
+  stethoscope: {
+    shapes: [drawCircle(38, 21, 5.5)],
+    lines: 'M11 6H7v11a9.5 9.5 0 0 0 19 0V6h-4M16.5 27v5a10.75 10.75 0 0 0 21.5 0v-5',
+    solids: drawDots(2.2, [11.5, 6], [21.5, 6], [38, 21]),
+  },
   stomach: {
     shapes: [
       'M18 5v7c0 4 3 6 3 11 0 4-3 6-7 6-5 0-8 3-8 8v6h6v-4c0-2 2-3 4-2 3 2 6 4 11 4 9 0 15-8 15-17 0-7-4-12-10-12-3 0-4 2-6 2-1 0-2-1-2-3V5z',

@@ -13,7 +13,7 @@ export interface Artwork {
 }
 
 export const TOPIC_ARTWORKS: Record<Topic, Artwork> = {
-  'internal-medicine': { tone: 'brand', drawing: 'stomach' },
+  'internal-medicine': { tone: 'brand', drawing: 'stethoscope' },
   paediatrics: { tone: 'amber', drawing: 'baby' },
   otolaryngology: { tone: 'mint', drawing: 'ear' },
   dermatology: { tone: 'rose', drawing: 'skin' },

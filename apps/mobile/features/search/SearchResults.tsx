@@ -1,25 +1,21 @@
-import { SPECIALTY_NAMES } from '@salpim/domain/specialties';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { QueryFallback } from '../../components/ui/QueryView';
 import { RowGroup } from '../../components/ui/RowGroup';
-import { useLanguage } from '../../lib/i18n';
 import { FacilityRow } from '../facilities/FacilityRow';
-import { openFind } from '../find/open-find';
 import { ArticleRow } from '../library/ArticleRow';
 import { DiseaseRow } from '../library/DiseaseRow';
 import { VideoRow } from '../library/VideoCards';
 import { openAsk } from '../questions/navigation';
 import { QuestionCard } from '../questions/QuestionCard';
+import { AreaGroup, SpecialtyGroup } from './PlaceGroups';
 import { useCombinedSearch } from './queries';
 import { ResultGroup } from './ResultGroup';
 
 export function SearchResults({ text }: { text: string }) {
   const { t } = useTranslation(['library', 'common']);
-  const language = useLanguage();
   const { groups, hasResults, ...state } = useCombinedSearch(text);
 
   if (!hasResults && (state.isFetching || state.error))
@@ -53,17 +49,7 @@ export function SearchResults({ text }: { text: string }) {
           <DiseaseRow key={disease.id} disease={disease} />
         ))}
       </ResultGroup>
-      <ResultGroup title={t('search.specialties')} Container={RowGroup}>
-        {groups.specialties.map((specialty) => (
-          <ListRow
-            key={specialty}
-            icon="location"
-            title={SPECIALTY_NAMES[specialty][language]}
-            subtitle={t('search.findSpecialty')}
-            onPress={() => openFind({ specialty })}
-          />
-        ))}
-      </ResultGroup>
+      <SpecialtyGroup specialties={groups.specialties} />
       <ResultGroup title={t('search.answers')}>
         {groups.questions.map((question) => (
           <QuestionCard key={question.id} question={question} />
@@ -79,6 +65,7 @@ export function SearchResults({ text }: { text: string }) {
           <VideoRow key={video.id} video={video} />
         ))}
       </ResultGroup>
+      <AreaGroup areas={groups.areas} />
       <ResultGroup title={t('search.places')} Container={RowGroup}>
         {groups.facilities.map((facility) => (
           <FacilityRow key={facility.id} facility={facility} />

@@ -7,6 +7,7 @@ import { FixedScreen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
 import { SPACING } from '../../lib/tokens';
 import { useDebouncedValue } from '../../lib/use-debounced-value';
+import { UrgencyBanner } from '../questions/UrgencyBanner';
 import { addRecentSearch } from './recent-searches';
 import { SearchResults } from './SearchResults';
 import { SearchSuggestions } from './SearchSuggestions';
@@ -43,6 +44,7 @@ export function SearchScreen() {
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       >
+        <UrgencyBanner title={text} body="" />
         {text && debouncedText ? (
           <SearchResults text={debouncedText} />
         ) : (

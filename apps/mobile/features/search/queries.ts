@@ -1,4 +1,4 @@
-import { facilityEndpoints } from '@salpim/contract/facilities';
+import { facilityEndpoints, type Area } from '@salpim/contract/facilities';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { callApi } from '../../lib/api';
 import { useLanguage } from '../../lib/i18n';
@@ -31,6 +31,9 @@ export function useCombinedSearch(text: string) {
   const groups = {
     ...library.data,
     specialties: suggestions.flatMap((item) => (item.type === 'specialty' ? item.specialty : [])),
+    areas: suggestions.filter(
+      (item): item is Area => item.type === 'area' || item.type === 'station',
+    ),
     facilities: suggestions.filter((item) => item.type === 'facility'),
     questions: answers.data?.items ?? [],
   };
