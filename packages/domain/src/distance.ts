@@ -1,7 +1,7 @@
 import type { Coordinates } from './facility';
 
-const EARTH_RADIUS_M = 6_371_000;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const EARTH_RADIUS_M = 6_371_000;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Seoul City Hall. */
 export const DEFAULT_CENTER: Coordinates = { lat: 37.5665, lng: 126.978 };
@@ -44,5 +44,6 @@ export function getEnclosingRadiusM(center: Coordinates, box: BoundingBox): numb
   // The farthest point is a corner only within 90 degrees of longitude.
   if (center.lng - west > 90 || east - center.lng > 90) return Infinity;
   const corners = [west, east].flatMap((lng) => [south, north].map((lat) => ({ lat, lng })));
-  return Math.max(...corners.map((corner) => getDistanceM(center, corner)));
+  // The extra metre keeps a point on the farthest corner inside despite rounding.
+  return Math.max(...corners.map((corner) => getDistanceM(center, corner))) + 1;
 }

@@ -12,6 +12,11 @@ import {
 
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 export const SUNDAY = 0;
+/** The index of public holidays in `RangesByDay`. */
+export const HOLIDAY = 7;
+
+/** The ranges of Sunday to Saturday and then of holidays: empty when closed, null when not listed. */
+export type RangesByDay = (TimeRange[] | null)[];
 
 export const UNLISTED_SCHEDULE: OpeningSchedule = {
   hours: [],
@@ -25,7 +30,7 @@ export type HolidayDates = ReadonlySet<IsoDate>;
  * - `holiday-unconfirmed`: open by the weekday's rows, on a holiday with no listed holiday hours.
  * - `unlisted`: no hours are listed for the day.
  */
-export type OpenStatus = 'open' | 'holiday-unconfirmed' | 'closed' | 'unlisted';
+type OpenStatus = 'open' | 'holiday-unconfirmed' | 'closed' | 'unlisted';
 
 export type OpenState =
   | { status: 'unlisted' }
@@ -40,7 +45,7 @@ interface CalendarDay {
 }
 
 /** An instant resolved to the Korean calendar once, for testing against many schedules. */
-export interface CalendarTime {
+interface CalendarTime {
   today: CalendarDay;
   yesterday: CalendarDay;
   /** "HH:mm". Times in this format compare correctly as strings. */
@@ -88,9 +93,12 @@ export function createSchedule(
   };
 }
 
-function getDayRanges(schedule: OpeningSchedule, day: CalendarDay): TimeRange[] | null {
-  if (day.isHoliday && schedule.holidayHours) return schedule.holidayHours;
-  return getWeekdayRanges(schedule, day.weekday);
+export function groupRangesByDay(schedule: OpeningSchedule): RangesByDay {
+  return [...WEEKDAYS.map((weekday) => getWeekdayRanges(schedule, weekday)), schedule.holidayHours];
+}
+
+function getDayRanges(rangesByDay: RangesByDay, day: CalendarDay): TimeRange[] | null {
+  return (day.isHoliday ? rangesByDay[HOLIDAY] : null) ?? rangesByDay[day.weekday] ?? null;
 }
 
 export function isOvernight({ open, close }: TimeRange): boolean {
@@ -98,23 +106,18 @@ export function isOvernight({ open, close }: TimeRange): boolean {
 }
 
 export function getOpenStatus(
-  schedule: OpeningSchedule,
+  rangesByDay: RangesByDay,
   { today, yesterday, time }: CalendarTime,
 ): OpenStatus {
-  const todayRanges = getDayRanges(schedule, today);
+  const todayRanges = getDayRanges(rangesByDay, today);
   const isOpen =
     todayRanges?.some(
       (range) => range.open <= time && (time < range.close || isOvernight(range)),
     ) ||
-    getDayRanges(schedule, yesterday)?.some((range) => isOvernight(range) && time < range.close);
+    getDayRanges(rangesByDay, yesterday)?.some((range) => isOvernight(range) && time < range.close);
 
   if (!isOpen) return todayRanges ? 'closed' : 'unlisted';
-  return today.isHoliday && !schedule.holidayHours ? 'holiday-unconfirmed' : 'open';
-}
-
-/** Whether the Open now and Open at filters keep a facility with this status. */
-export function isOpenStatus(status: OpenStatus): boolean {
-  return status === 'open' || status === 'holiday-unconfirmed';
+  return today.isHoliday && !rangesByDay[HOLIDAY] ? 'holiday-unconfirmed' : 'open';
 }
 
 function toTimestamp(date: IsoDate, time: string): number {
@@ -123,30 +126,30 @@ function toTimestamp(date: IsoDate, time: string): number {
 }
 
 /** Returns the ranges that start on `date` as sorted timestamps, or null when not listed. */
-function listIntervals(schedule: OpeningSchedule, date: IsoDate, holidays: HolidayDates) {
-  const intervals = getDayRanges(schedule, getCalendarDay(date, holidays))?.map((range) => ({
+function listIntervals(rangesByDay: RangesByDay, date: IsoDate, holidays: HolidayDates) {
+  const intervals = getDayRanges(rangesByDay, getCalendarDay(date, holidays))?.map((range) => ({
     start: toTimestamp(date, range.open),
     end: toTimestamp(date, range.close) + (isOvernight(range) ? DAY_MS : 0),
   }));
   return intervals?.sort((first, second) => first.start - second.start) ?? null;
 }
 
-function findClosingTime(schedule: OpeningSchedule, instant: Date, holidays: HolidayDates) {
+function findClosingTime(rangesByDay: RangesByDay, instant: Date, holidays: HolidayDates) {
   let closingTime = instant.getTime();
   for (let dayOffset = -1; dayOffset <= LOOKAHEAD_DAY_COUNT; dayOffset++) {
     const date = addDaysToDate(getKoreaDate(instant), dayOffset);
     if (closingTime < getKoreaDayStart(date).getTime()) return new Date(closingTime);
-    for (const { start, end } of listIntervals(schedule, date, holidays) ?? []) {
+    for (const { start, end } of listIntervals(rangesByDay, date, holidays) ?? []) {
       if (start <= closingTime) closingTime = Math.max(closingTime, end);
     }
   }
   return null;
 }
 
-function findOpeningTime(schedule: OpeningSchedule, instant: Date, holidays: HolidayDates) {
+function findOpeningTime(rangesByDay: RangesByDay, instant: Date, holidays: HolidayDates) {
   for (let dayOffset = 0; dayOffset <= LOOKAHEAD_DAY_COUNT; dayOffset++) {
     const date = addDaysToDate(getKoreaDate(instant), dayOffset);
-    const intervals = listIntervals(schedule, date, holidays);
+    const intervals = listIntervals(rangesByDay, date, holidays);
     // The facility may open on an unlisted day, so a later row is not its next opening.
     if (!intervals) return null;
     const nextInterval = intervals.find(({ start }) => start > instant.getTime());
@@ -161,15 +164,16 @@ export function getOpenState(
   instant: Date,
   holidays: HolidayDates,
 ): OpenState {
+  const rangesByDay = groupRangesByDay(schedule);
   const calendarTime = getCalendarTime(instant, holidays);
-  const status = getOpenStatus(schedule, calendarTime);
+  const status = getOpenStatus(rangesByDay, calendarTime);
   if (status === 'unlisted') return { status };
   if (status !== 'closed')
-    return { status, closesAt: findClosingTime(schedule, instant, holidays) };
+    return { status, closesAt: findClosingTime(rangesByDay, instant, holidays) };
 
-  const todayRanges = getDayRanges(schedule, calendarTime.today) ?? [];
+  const todayRanges = getDayRanges(rangesByDay, calendarTime.today) ?? [];
   const isBreak =
     todayRanges.some(({ open }) => open < calendarTime.time) &&
     todayRanges.some(({ open }) => open > calendarTime.time);
-  return { status, opensAt: findOpeningTime(schedule, instant, holidays), isBreak };
+  return { status, opensAt: findOpeningTime(rangesByDay, instant, holidays), isBreak };
 }

@@ -22,7 +22,7 @@ const REGION_AREA_CODES: Record<Region, string> = {
 };
 
 /** Cities that use the area code of a neighbouring region. */
-const DISTRICT_AREA_CODES: Record<string, string> = {
+const CITY_AREA_CODES: Record<string, string> = {
   과천시: '02',
   광명시: '02',
   부천시: '032',
@@ -32,12 +32,13 @@ const DISTRICT_AREA_CODES: Record<string, string> = {
 
 // Each pattern ignores a trailing extension or second line, such as "~3" or ",4".
 const FULL_NUMBER_PATTERN = /^(02|050\d|0[13-8]\d)-?(\d{3,4})-?(\d{4})(?!\d|-\d{3})/;
-const NATIONAL_NUMBER_PATTERN = /^(?:0\d{1,2}-)?(1[568]\d\d)-?(\d{4})(?!\d|-\d{3})/;
+const NATIONAL_NUMBER_PATTERN = /^(?:(?:02|0[3-6]\d)-?)?(1[568]\d\d)-?(\d{4})(?!\d|-\d{3})/;
 const LOCAL_NUMBER_PATTERN = /^([2-9]\d{2,3})-?(\d{4})(?!\d|-\d{3})/;
 
 export function findAreaCode(address: string): string | null {
   const { region, district } = parseAddress(address);
-  return DISTRICT_AREA_CODES[district ?? ''] ?? (region && REGION_AREA_CODES[region]);
+  const [city = ''] = district?.split(' ') ?? [];
+  return CITY_AREA_CODES[city] ?? (region && REGION_AREA_CODES[region]);
 }
 
 /**

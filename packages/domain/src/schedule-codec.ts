@@ -1,5 +1,11 @@
 import type { OpeningSchedule, TimeRange } from './facility';
-import { createSchedule, getWeekdayRanges, UNLISTED_SCHEDULE, WEEKDAYS } from './opening-hours';
+import {
+  createSchedule,
+  groupRangesByDay,
+  HOLIDAY,
+  UNLISTED_SCHEDULE,
+  type RangesByDay,
+} from './opening-hours';
 
 const UNLISTED_FIELD = '?';
 const REPEATED_FIELD = '=';
@@ -24,8 +30,7 @@ function decodeRanges(field: string): TimeRange[] | null {
  * @example ";0900-1300,1400-1800;=;=;=;=;0900-1300;?"
  */
 export function encodeSchedule(schedule: OpeningSchedule): string {
-  const weekdayRanges = WEEKDAYS.map((weekday) => getWeekdayRanges(schedule, weekday));
-  return [...weekdayRanges, schedule.holidayHours]
+  return groupRangesByDay(schedule)
     .map(encodeRanges)
     .map((field, index, fields) => (field === fields[index - 1] ? REPEATED_FIELD : field))
     .join(';');
@@ -34,11 +39,11 @@ export function encodeSchedule(schedule: OpeningSchedule): string {
 /** An absent `encodedSchedule` means that no hours are listed. */
 export function decodeSchedule(encodedSchedule: string | undefined): OpeningSchedule {
   if (!encodedSchedule) return UNLISTED_SCHEDULE;
-  const rangesByField: (TimeRange[] | null)[] = [];
+  const rangesByDay: RangesByDay = [];
   let ranges: TimeRange[] | null = null;
   for (const field of encodedSchedule.split(';')) {
     if (field !== REPEATED_FIELD) ranges = decodeRanges(field);
-    rangesByField.push(ranges);
+    rangesByDay.push(ranges);
   }
-  return createSchedule(rangesByField, rangesByField[WEEKDAYS.length] ?? null);
+  return createSchedule(rangesByDay, rangesByDay[HOLIDAY] ?? null);
 }

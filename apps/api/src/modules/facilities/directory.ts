@@ -47,7 +47,7 @@ function searchDirectory(directory: DirectoryEntry[], terms: TermDictionary, tex
   return directory
     .filter(
       ({ indexEntry, searchKeys }) =>
-        matchesName(indexEntry, pattern) ||
+        matchesName(indexEntry.nameKeys, pattern) ||
         searchKeys.some((key) => key.includes(pattern.key)) ||
         (specialty && indexEntry.tags.has(`specialty:${specialty}`)),
     )

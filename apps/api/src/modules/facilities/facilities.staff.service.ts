@@ -40,16 +40,19 @@ async function findMatchingIds({ db, facilityCatalog }: Services, query: StaffFa
   const pattern = parseNamePattern(searchedId ? '' : q);
   const afterId = Number(query.cursor ?? 0);
 
+  const { table, names } = facilityCatalog.getSnapshot().index;
   const ids: number[] = [];
-  for (const entry of facilityCatalog.getSnapshot().index.names.listCandidates(pattern)) {
+  for (const row of names.listCandidateRows(pattern)) {
+    const id = table.getId(row);
+    const tags = table.getTags(row);
     const isMatch =
-      entry.id > afterId &&
-      (!searchedId || entry.id === searchedId) &&
-      (!kind || entry.tags.has(kind) || entry.tags.has(`closed:${kind}`)) &&
-      (closed === undefined || entry.tags.has('active') !== closed) &&
-      (!overriddenIds || overriddenIds.has(entry.id) === overridden) &&
-      matchesName(entry, pattern);
-    if (isMatch) ids.push(entry.id);
+      id > afterId &&
+      (!searchedId || id === searchedId) &&
+      (!kind || tags.has(kind) || tags.has(`closed:${kind}`)) &&
+      (closed === undefined || tags.has('active') !== closed) &&
+      (!overriddenIds || overriddenIds.has(id) === overridden) &&
+      matchesName(table.getNameKeys(row), pattern);
+    if (isMatch) ids.push(id);
     if (ids.length > limit) break;
   }
   return ids;

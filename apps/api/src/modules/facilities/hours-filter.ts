@@ -2,37 +2,33 @@ import type { FacilitySearchQuery } from '@salpim/contract/facility-query';
 import {
   getCalendarTime,
   getOpenStatus,
-  isWeekdayListed,
   SUNDAY,
   type HolidayDates,
 } from '@salpim/domain/opening-hours';
-import type { IndexEntry } from './search-index/index-entry';
+import type { IndexedHours } from './search-index/index-entry';
 
 /** `unlisted`: no listed hours exclude the facility, but some that a filter needs are missing. */
-type HoursFilter = (entry: IndexEntry) => 'open' | 'closed' | 'unlisted';
+export type HoursFilter = (hours: IndexedHours) => 'open' | 'closed' | 'unlisted';
 
-export function hasHoursFilter({ sundayOpen, openNow, openAt }: FacilitySearchQuery): boolean {
-  return Boolean(sundayOpen || openNow || openAt);
-}
-
-/** Combines `sundayOpen`, `openNow` and `openAt`. With none of them, every facility is `open`. */
+/** Combines `sundayOpen`, `openNow` and `openAt`. Returns undefined when none of them is set. */
 export function createHoursFilter(
   { sundayOpen, openNow, openAt }: FacilitySearchQuery,
   now: Date,
   holidays: HolidayDates,
-): HoursFilter {
+): HoursFilter | undefined {
+  if (!sundayOpen && !openNow && !openAt) return undefined;
   const instants = openNow ? [now] : [];
   if (openAt) instants.push(new Date(openAt));
   const calendarTimes = instants.map((instant) => getCalendarTime(instant, holidays));
 
-  return (entry) => {
+  return (hours) => {
     let isUnlisted = false;
-    if (sundayOpen && !entry.sundayOpen) {
-      if (isWeekdayListed(entry.schedule, SUNDAY)) return 'closed';
+    if (sundayOpen && !hours.sundayOpen) {
+      if (hours.rangesByDay[SUNDAY]) return 'closed';
       isUnlisted = true;
     }
     for (const calendarTime of calendarTimes) {
-      const status = getOpenStatus(entry.schedule, calendarTime);
+      const status = getOpenStatus(hours.rangesByDay, calendarTime);
       if (status === 'closed') return 'closed';
       if (status === 'unlisted') isUnlisted = true;
     }

@@ -1,20 +1,14 @@
 import { MAX_FACILITY_RESULTS, type FacilitySearchQuery } from '@salpim/contract/facility-query';
-import {
-  DEFAULT_CENTER,
-  getBoxCenter,
-  getEnclosingRadiusM,
-  isInsideBox,
-} from '@salpim/domain/distance';
+import { DEFAULT_CENTER, getBoxCenter, getEnclosingRadiusM } from '@salpim/domain/distance';
 import type { Coordinates } from '@salpim/domain/facility';
 import type { Language } from '@salpim/domain/language';
 import type { SerializedJson } from '../../common/response';
 import type { Services } from '../../common/services';
 import { findNamedAreas } from './areas.service';
-import { createHoursFilter, hasHoursFilter } from './hours-filter';
-import { toFacilityResult, type IndexEntry } from './search-index/index-entry';
+import { createHoursFilter } from './hours-filter';
 import { parseNamePattern } from './search-index/name-index';
+import { findNearest, listNearestFacilities } from './search-index/nearest';
 import { planQuery } from './search-index/query-plan';
-import type { Circle } from './search-index/spatial-index';
 import { listRequiredTags } from './search-index/tags';
 import { serializeSearchResponse } from './search-response';
 
@@ -25,12 +19,6 @@ export function getSearchCenter({ lat, lng, bbox }: Partial<FacilitySearchQuery>
   return bbox ? getBoxCenter(bbox) : DEFAULT_CENTER;
 }
 
-function getSearchCircle(query: FacilitySearchQuery): Circle {
-  const center = getSearchCenter(query);
-  const radiusM = query.bbox ? getEnclosingRadiusM(center, query.bbox) : query.radiusKm * 1000;
-  return { center, radiusM };
-}
-
 export function searchFacilities(
   { facilityCatalog, clock }: Services,
   query: FacilitySearchQuery,
@@ -38,46 +26,29 @@ export function searchFacilities(
 ): SerializedJson {
   const { q, kind, bbox } = query;
   const snapshot = facilityCatalog.getSnapshot();
+  const { index, terms, holidays } = snapshot;
   const name = q ? parseNamePattern(q) : undefined;
-  const textSpecialty = q && kind !== 'pharmacy' ? snapshot.terms.findSpecialty(q) : undefined;
+  const textSpecialty = q && kind !== 'pharmacy' ? terms.findSpecialty(q) : undefined;
   const tags = listRequiredTags(query, textSpecialty);
-  const circle = getSearchCircle(query);
-  const checkHours = createHoursFilter(query, clock.now(), snapshot.holidays);
-  const { spatialIndex, isMatch } = planQuery(snapshot.index, { tags, name, textSpecialty });
-  const isCandidate = (entry: IndexEntry) => (!bbox || isInsideBox(entry, bbox)) && isMatch(entry);
+  const center = getSearchCenter(query);
+  const radiusM = bbox ? getEnclosingRadiusM(center, bbox) : query.radiusKm * 1000;
+  const checkHours = createHoursFilter(query, clock.now(), holidays);
 
-  const matches = spatialIndex.findNearest(
-    circle,
-    MAX_FACILITY_RESULTS + 1,
-    (entry) => isCandidate(entry) && checkHours(entry) === 'open',
+  const { neighbors, isTruncated, unlistedHoursCount } = findNearest(
+    planQuery(index, { tags, name, textSpecialty }),
+    { center, radiusM, bbox, checkHours, limit: MAX_FACILITY_RESULTS },
   );
-  const results = matches.slice(0, MAX_FACILITY_RESULTS);
-  const isTruncated = matches.length > results.length;
+  const nationwideQuery = { center, checkHours, limit: MAX_FARTHER_RESULTS };
+  const fartherItems =
+    name && neighbors.length === 0
+      ? listNearestFacilities(planQuery(index, { tags, name }), nationwideQuery)
+      : [];
 
-  function countUnlistedHours(): number {
-    // Past the last result of a truncated list, a facility is omitted whatever its hours.
-    const lastResult = isTruncated ? results.at(-1) : undefined;
-    return spatialIndex.countWithin(
-      { center: circle.center, radiusM: lastResult?.distanceM ?? circle.radiusM },
-      (entry) => isCandidate(entry) && checkHours(entry) === 'unlisted',
-    );
-  }
-
-  function findFartherItems() {
-    const namePlan = planQuery(snapshot.index, { tags, name });
-    const neighbors = namePlan.spatialIndex.findNearest(
-      { center: circle.center, radiusM: Infinity },
-      MAX_FARTHER_RESULTS,
-      (entry) => namePlan.isMatch(entry) && checkHours(entry) === 'open',
-    );
-    return neighbors.map(toFacilityResult);
-  }
-
-  return serializeSearchResponse(results, {
+  return serializeSearchResponse(index.table, neighbors, {
     isTruncated,
-    unlistedHoursCount: hasHoursFilter(query) ? countUnlistedHours() : 0,
+    unlistedHoursCount,
     matchedSpecialty: textSpecialty ?? null,
     matchedAreas: q ? findNamedAreas(snapshot, q, language) : [],
-    fartherItems: name && results.length === 0 ? findFartherItems() : [],
+    fartherItems,
   });
 }

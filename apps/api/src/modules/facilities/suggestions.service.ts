@@ -4,10 +4,9 @@ import type { Language } from '@salpim/domain/language';
 import type { Services } from '../../common/services';
 import { findNamedAreas, searchAreas } from './areas.service';
 import type { CatalogSnapshot } from './facility-catalog';
-import { toFacilityResult } from './search-index/index-entry';
 import { parseNamePattern } from './search-index/name-index';
+import { listNearestFacilities } from './search-index/nearest';
 import { planQuery } from './search-index/query-plan';
-import { createLinearIndex } from './search-index/spatial-index';
 import { listRequiredTags } from './search-index/tags';
 import { getSearchCenter } from './search.service';
 
@@ -25,15 +24,15 @@ export function lookupFacilities(
   const name = parseNamePattern(query.q);
   if (!name.key) return [];
   const { index } = facilityCatalog.getSnapshot();
-  const { spatialIndex, isMatch } = planQuery(index, { tags: listRequiredTags(query), name });
-  const circle = { center: getSearchCenter(query), radiusM: Infinity };
+  const tags = listRequiredTags(query);
+  const nearestQuery = { center: getSearchCenter(query), limit: query.limit };
 
-  const exactIndex = createLinearIndex(index.names.listExactMatches(name));
-  const exactMatches = exactIndex.findNearest(circle, query.limit, isMatch);
-  const otherMatches = spatialIndex
-    .findNearest(circle, query.limit, isMatch)
-    .filter(({ entry }) => !exactMatches.some((match) => match.entry === entry));
-  return [...exactMatches, ...otherMatches].slice(0, query.limit).map(toFacilityResult);
+  const exactPlan = planQuery(index, { tags, name: { type: 'exact', key: name.key } });
+  const exactMatches = listNearestFacilities(exactPlan, nearestQuery);
+  const otherMatches = listNearestFacilities(planQuery(index, { tags, name }), nearestQuery).filter(
+    ({ id }) => !exactMatches.some((match) => match.id === id),
+  );
+  return [...exactMatches, ...otherMatches].slice(0, query.limit);
 }
 
 /** Every exact match is suggested, so that each area with a repeated name can be chosen. */

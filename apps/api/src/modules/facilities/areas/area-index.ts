@@ -27,10 +27,13 @@ function sortByWeight(areas: Iterable<AreaEntry>): AreaEntry[] {
   return [...areas].sort((first, second) => second.weight - first.weight);
 }
 
-export function createAreaIndex(areas: AreaEntry[]) {
+export function createAreaIndex() {
+  const areas: AreaEntry[] = [];
   const areasByKey = new Map<string, AreaEntry[]>();
   const areasByPrefix = new Map<string, AreaEntry[]>();
-  for (const area of areas) {
+
+  function addArea(area: AreaEntry): void {
+    areas.push(area);
     for (const key of area.keys) {
       addToGroup(areasByKey, key, area);
       for (let length = 1; length <= Math.min(key.length, MAX_KEY_LENGTH); length++) {
@@ -60,6 +63,7 @@ export function createAreaIndex(areas: AreaEntry[]) {
   }
 
   return {
+    addArea,
     findExactMatches: (text: string) => findMatches(text, areasByKey),
 
     /** Returns exact matches, then prefix matches. */

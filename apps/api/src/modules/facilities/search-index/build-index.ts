@@ -1,110 +1,72 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { parseAddress } from '@salpim/domain/address';
 import type { Coordinates } from '@salpim/domain/facility';
-import type { Database, Executor } from '../../../db/client';
+import type { Database } from '../../../db/client';
 import { createAreaIndex, type AreaIndex } from '../areas/area-index';
-import { createAreaTree } from '../areas/area-tree';
 import { generateStationEntries } from '../areas/stations';
-import { createDirectoryEntry, sortDirectory, type DirectoryEntry } from '../directory';
-import { listFacilityRecordsAfter, listStations } from '../facilities.repo';
-import { getFacilityRevision } from '../facility-revision.service';
-import { toFacility } from '../facility-views';
+import { sortDirectory, type DirectoryEntry } from '../directory';
 import { addToGroup } from '../maps';
-import { createEntryFactory, parseSummary, type IndexEntry } from './index-entry';
-import { createNameIndex, type NameIndex } from './name-index';
-import { createTreeIndex, type SpatialIndex } from './spatial-index';
+import { FacilityTable } from './facility-table';
+import type { IndexEntry } from './index-entry';
+import { loadEntries } from './load-entries';
+import { createNameIndex } from './name-index';
+import { listNearestFacilities } from './nearest';
+import { planQuery, type FacilityIndex } from './query-plan';
+import { createTreeIndex, getSpatialOrder, type SpatialIndex } from './spatial-index';
 import type { Tag } from './tags';
+import { processInTimeSlices } from './time-slices';
 
 /** An immutable view of one revision of the facility tables. */
-export interface SearchIndex {
+export interface SearchIndex extends FacilityIndex {
   revision: number;
-  spatialIndexes: Map<Tag, SpatialIndex>;
-  names: NameIndex;
   areas: AreaIndex;
   directory: DirectoryEntry[];
 }
 
-// Requests are served between batches, so the batch size bounds their wait during a rebuild.
-const BATCH_SIZE = 1000;
-const TIME_SLICE_MS = 10;
 const STATION_ADDRESS_RADIUS_M = 2000;
 
-async function* readFacilityBatches(tx: Executor, signal: AbortSignal) {
-  let lastId: number | undefined = 0;
-  while (lastId !== undefined) {
-    signal.throwIfAborted();
-    const records = await listFacilityRecordsAfter(tx, lastId, BATCH_SIZE);
-    yield records;
-    lastId = records[BATCH_SIZE - 1]?.facility.id;
-  }
-}
-
-async function loadSnapshot(tx: Executor, signal: AbortSignal) {
-  const snapshot = {
-    revision: await getFacilityRevision(tx),
-    stations: await listStations(tx),
-    entriesByTag: new Map<Tag, IndexEntry[]>(),
-    names: createNameIndex(),
-    areaTree: createAreaTree(),
-    directory: new Array<DirectoryEntry>(),
-  };
-  const createEntry = createEntryFactory();
-  for await (const records of readFacilityBatches(tx, signal)) {
-    for (const record of records) {
-      const facility = toFacility(record);
-      const entry = createEntry(facility);
-      snapshot.names.addEntry(entry);
-      if (facility.closedAt) continue;
-      for (const tag of entry.tags) addToGroup(snapshot.entriesByTag, tag, entry);
-      snapshot.areaTree.addPoint(entry, record.facility);
-      if (entry.tags.has('general')) snapshot.directory.push(createDirectoryEntry(entry, facility));
-    }
-  }
-  return snapshot;
-}
-
-async function collectInTimeSlices<Item>(generator: Iterable<Item>): Promise<Item[]> {
-  const items: Item[] = [];
-  let sliceStartTime = performance.now();
-  for (const item of generator) {
-    items.push(item);
-    if (performance.now() - sliceStartTime < TIME_SLICE_MS) continue;
-    await yieldToEventLoop();
-    sliceStartTime = performance.now();
-  }
-  return items;
-}
-
-function findNearestAddress(spatialIndex: SpatialIndex | undefined, center: Coordinates) {
-  const circle = { center, radiusM: STATION_ADDRESS_RADIUS_M };
-  const nearest = spatialIndex?.findNearest(circle, 1, () => true)[0];
-  return parseAddress(nearest ? parseSummary(nearest.entry).address : '');
-}
-
-/** Builds an index from one database snapshot, yielding to the event loop between steps. */
-export async function buildSearchIndex(db: Database, signal: AbortSignal): Promise<SearchIndex> {
-  const snapshot = await db.transaction((tx) => loadSnapshot(tx, signal), {
-    isolationLevel: 'repeatable read',
-    accessMode: 'read only',
+/** Table rows are in spatial order. The name index lists them in the order of `entries`. */
+async function indexFacilities(entries: IndexEntry[]): Promise<FacilityIndex> {
+  const table = new FacilityTable(
+    entries.reduce((sum, entry) => sum + entry.summaryJson.length, 0),
+  );
+  const rowsInEntryOrder = new Uint32Array(entries.length);
+  const rowsByTag = new Map<Tag, number[]>();
+  await processInTimeSlices(getSpatialOrder(entries), (entryIndex) => {
+    const row = table.appendRow(entries[entryIndex] as IndexEntry);
+    rowsInEntryOrder[entryIndex] = row;
+    for (const tag of table.getTags(row)) addToGroup(rowsByTag, tag, row);
   });
 
-  const spatialIndexes = new Map<Tag, SpatialIndex>();
-  for (const [tag, entries] of snapshot.entriesByTag) {
-    spatialIndexes.set(tag, createTreeIndex(entries));
-    await yieldToEventLoop();
-  }
+  const names = createNameIndex();
+  await processInTimeSlices(rowsInEntryOrder, (row) => names.addRow(row, table.getNameKeys(row)));
 
-  const areas = await collectInTimeSlices(snapshot.areaTree.generateEntries());
-  const stations = await collectInTimeSlices(
-    generateStationEntries(snapshot.stations, (station) =>
-      findNearestAddress(spatialIndexes.get('active'), station),
-    ),
+  const spatialIndexes = new Map<Tag, SpatialIndex>();
+  await processInTimeSlices(rowsByTag, ([tag, rows]) =>
+    spatialIndexes.set(tag, createTreeIndex(table, rows)),
   );
-  return {
-    revision: snapshot.revision,
-    spatialIndexes,
-    names: snapshot.names,
-    areas: createAreaIndex([...areas, ...stations]),
-    directory: sortDirectory(snapshot.directory),
-  };
+  return { table, names, spatialIndexes };
+}
+
+function findNearestAddress(index: FacilityIndex, center: Coordinates) {
+  const plan = planQuery(index, { tags: ['active'] });
+  const [nearest] = listNearestFacilities(plan, {
+    center,
+    radiusM: STATION_ADDRESS_RADIUS_M,
+    limit: 1,
+  });
+  return parseAddress(nearest?.address ?? '');
+}
+
+/** Builds an index without blocking the event loop for long. Rejects once `signal` aborts. */
+export async function buildSearchIndex(db: Database, signal: AbortSignal): Promise<SearchIndex> {
+  const { revision, entries, directory, areaTree, stations } = await loadEntries(db, signal);
+  const facilityIndex = await indexFacilities(entries);
+
+  const areas = createAreaIndex();
+  await processInTimeSlices(areaTree.generateEntries(), areas.addArea);
+  await processInTimeSlices(
+    generateStationEntries(stations, (station) => findNearestAddress(facilityIndex, station)),
+    areas.addArea,
+  );
+  return { ...facilityIndex, revision, areas, directory: sortDirectory(directory) };
 }

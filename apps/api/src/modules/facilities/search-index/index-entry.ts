@@ -1,58 +1,61 @@
-import type { Facility, FacilityResult, FacilitySummary } from '@salpim/contract/facilities';
-import type { Coordinates, OpeningSchedule } from '@salpim/domain/facility';
-import { decodeSchedule } from '@salpim/domain/schedule-codec';
+import type { Facility } from '@salpim/contract/facilities';
+import type { Coordinates, TimeRange } from '@salpim/domain/facility';
+import { groupRangesByDay, type RangesByDay } from '@salpim/domain/opening-hours';
 import { toSearchKey } from '@salpim/domain/text';
 import { getChoseong } from 'es-hangul';
 import { toFacilitySummary } from '../facility-views';
 import { getOrCreate } from '../maps';
+import type { NameKeys } from './name-index';
 import { listFacilityTags, type Tag } from './tags';
+
+export interface IndexedHours {
+  rangesByDay: RangesByDay;
+  sundayOpen: boolean;
+}
 
 /** What the index keeps of one facility. */
 export interface IndexEntry extends Coordinates {
   id: number;
   tags: ReadonlySet<Tag>;
-  schedule: OpeningSchedule;
-  sundayOpen: boolean;
-  nameKey: string;
-  nameInitials: string;
+  hours: IndexedHours;
+  nameKeys: NameKeys;
   /** The `FacilitySummary` as UTF-8 JSON. */
   summaryJson: Buffer;
 }
 
-export type EntryPredicate = (entry: IndexEntry) => boolean;
-
-export interface Neighbor {
-  entry: IndexEntry;
-  distanceM: number;
-}
-
-/** Returns a factory whose entries share equal tag sets and schedules, to save memory. */
+/** Returns a factory whose entries share equal tags and hours, which keeps them in the CPU cache. */
 export function createEntryFactory() {
-  const tagSets = new Map<string, ReadonlySet<Tag>>();
-  const schedules = new Map<string | undefined, OpeningSchedule>();
+  const sharedTags = new Map<string, ReadonlySet<Tag>>();
+  const sharedHours = new Map<string, IndexedHours>();
+  const sharedRanges = new Map<string, TimeRange[]>();
+
+  function shareRanges(ranges: TimeRange[]): TimeRange[] {
+    return getOrCreate(
+      sharedRanges,
+      ranges.map(({ open, close }) => open + close).join(),
+      () => ranges,
+    );
+  }
+
+  function shareHours(facility: Facility): IndexedHours {
+    const { encodedSchedule, sundayOpen } = facility;
+    return getOrCreate(sharedHours, `${encodedSchedule} ${sundayOpen}`, () => ({
+      rangesByDay: groupRangesByDay(facility).map((ranges) => ranges && shareRanges(ranges)),
+      sundayOpen,
+    }));
+  }
 
   return function createEntry(facility: Facility): IndexEntry {
-    const { encodedSchedule } = facility;
     const tags = listFacilityTags(facility);
     const nameKey = toSearchKey(facility.name);
     return {
       id: Number(facility.id),
       lat: facility.lat,
       lng: facility.lng,
-      tags: getOrCreate(tagSets, tags.join(), () => new Set(tags)),
-      schedule: getOrCreate(schedules, encodedSchedule, () => decodeSchedule(encodedSchedule)),
-      sundayOpen: facility.sundayOpen,
-      nameKey,
-      nameInitials: getChoseong(nameKey),
+      tags: getOrCreate(sharedTags, tags.join(), () => new Set(tags)),
+      hours: shareHours(facility),
+      nameKeys: { text: nameKey, initials: getChoseong(nameKey) },
       summaryJson: Buffer.from(JSON.stringify(toFacilitySummary(facility))),
     };
   };
-}
-
-export function parseSummary(entry: IndexEntry): FacilitySummary {
-  return JSON.parse(entry.summaryJson.toString()) as FacilitySummary;
-}
-
-export function toFacilityResult({ entry, distanceM }: Neighbor): FacilityResult {
-  return { ...parseSummary(entry), distanceM: Math.round(distanceM) };
 }

@@ -1,25 +1,28 @@
 import { toSearchKey } from '@salpim/domain/text';
-import type { IndexEntry } from './index-entry';
+
+export interface NameKeys {
+  text: string;
+  initials: string;
+}
 
 export interface NamePattern {
-  /** The entry field in which `key` must occur. */
-  field: 'nameKey' | 'nameInitials';
+  type: 'substring' | 'initials' | 'exact';
   key: string;
 }
 
 const INITIALS_PATTERN = /^[ㄱ-ㅎ]+$/;
+// Marks both ends of a name. Search keys contain no whitespace, so it cannot occur inside one.
+const BOUNDARY = ' ';
 
 export function parseNamePattern(text: string): NamePattern {
   const key = toSearchKey(text);
-  return { field: INITIALS_PATTERN.test(key) ? 'nameInitials' : 'nameKey', key };
+  return { type: INITIALS_PATTERN.test(key) ? 'initials' : 'substring', key };
 }
 
-export function matchesName(entry: IndexEntry, { field, key }: NamePattern): boolean {
-  return entry[field].includes(key);
+export function matchesName(name: NameKeys, { type, key }: NamePattern): boolean {
+  if (type === 'exact') return name.text === key;
+  return (type === 'initials' ? name.initials : name.text).includes(key);
 }
-
-// Marks both ends of a name. Search keys contain no whitespace, so it cannot occur inside one.
-const BOUNDARY = ' ';
 
 /** Returns each UTF-16 code unit and each adjacent pair as an integer, which hashes quickly. */
 function listNgrams(text: string): number[] {
@@ -34,35 +37,25 @@ function listNgrams(text: string): number[] {
 
 /** An inverted index of unigrams and bigrams, which unlike trigrams cover short Korean words. */
 export function createNameIndex() {
-  const allEntries: IndexEntry[] = [];
-  const entriesByNgram = new Map<number, IndexEntry[]>();
-
-  function listEntriesWithRarestNgram(text: string): IndexEntry[] {
-    return listNgrams(text)
-      .map((ngram) => entriesByNgram.get(ngram) ?? [])
-      .reduce(
-        (shortest, entries) => (entries.length < shortest.length ? entries : shortest),
-        allEntries,
-      );
-  }
+  const allRows: number[] = [];
+  const rowsByNgram = new Map<number, number[]>();
 
   return {
-    addEntry(entry: IndexEntry): void {
-      allEntries.push(entry);
-      for (const ngram of listNgrams(BOUNDARY + entry.nameKey + BOUNDARY + entry.nameInitials)) {
-        const entries = entriesByNgram.get(ngram);
-        if (!entries) entriesByNgram.set(ngram, [entry]);
-        else if (entries[entries.length - 1] !== entry) entries.push(entry);
+    addRow(row: number, { text, initials }: NameKeys): void {
+      allRows.push(row);
+      for (const ngram of listNgrams(BOUNDARY + text + BOUNDARY + initials)) {
+        const rows = rowsByNgram.get(ngram);
+        if (!rows) rowsByNgram.set(ngram, [row]);
+        else if (rows[rows.length - 1] !== row) rows.push(row);
       }
     },
 
-    /** Returns a superset of the entries that match, in insertion order. */
-    listCandidates: ({ key }: NamePattern) => listEntriesWithRarestNgram(key),
-
-    listExactMatches: ({ key }: NamePattern) =>
-      listEntriesWithRarestNgram(BOUNDARY + key + BOUNDARY).filter(
-        (entry) => entry.nameKey === key,
-      ),
+    /** Returns the rows with the pattern's rarest n-gram, in insertion order. Not all of them match. */
+    listCandidateRows({ type, key }: NamePattern): number[] {
+      return listNgrams(type === 'exact' ? BOUNDARY + key + BOUNDARY : key)
+        .map((ngram) => rowsByNgram.get(ngram) ?? [])
+        .reduce((shortest, rows) => (rows.length < shortest.length ? rows : shortest), allRows);
+    },
   };
 }
 

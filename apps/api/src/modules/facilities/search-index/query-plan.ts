@@ -1,9 +1,14 @@
 import type { Specialty } from '@salpim/domain/specialties';
-import type { SearchIndex } from './build-index';
-import type { EntryPredicate } from './index-entry';
-import { matchesName, type NamePattern } from './name-index';
+import type { FacilityTable } from './facility-table';
+import { matchesName, type NameIndex, type NamePattern } from './name-index';
 import { createLinearIndex, type SpatialIndex } from './spatial-index';
 import type { Tag } from './tags';
+
+export interface FacilityIndex {
+  table: FacilityTable;
+  spatialIndexes: Map<Tag, SpatialIndex>;
+  names: NameIndex;
+}
 
 interface Criteria {
   /** At least one. */
@@ -13,40 +18,45 @@ interface Criteria {
   textSpecialty?: Specialty;
 }
 
-interface QueryPlan {
+export interface QueryPlan {
+  table: FacilityTable;
   spatialIndex: SpatialIndex;
   /** Tests the criteria that membership of `spatialIndex` does not imply. */
-  isMatch: EntryPredicate;
+  isMatch: (row: number) => boolean;
 }
 
-// A tree search visits roughly this share of its entries when few of them match.
-const MAX_LINEAR_SCAN_RATIO = 0.03;
-const EMPTY_INDEX = createLinearIndex([]);
+// A tree search visits roughly this share of its rows when few of them match.
+const MAX_LINEAR_SCAN_RATIO = 0.02;
 
-function createPredicate({ tags, name, textSpecialty }: Criteria): EntryPredicate {
+function createPredicate(table: FacilityTable, { tags, name, textSpecialty }: Criteria) {
   const textTag = textSpecialty && (`specialty:${textSpecialty}` as const);
-  return (entry) => {
-    for (const tag of tags) if (!entry.tags.has(tag)) return false;
-    if (textTag && entry.tags.has(textTag)) return true;
-    return !name || matchesName(entry, name);
+  return (row: number): boolean => {
+    for (const tag of tags) if (!table.getTags(row).has(tag)) return false;
+    if (textTag && table.getTags(row).has(textTag)) return true;
+    return !name || matchesName(table.getNameKeys(row), name);
   };
 }
 
-/** Chooses the smallest set of entries that contains every match. */
-export function planQuery(index: SearchIndex, criteria: Criteria): QueryPlan {
+/** Chooses the smallest set of rows that contains every match. */
+export function planQuery(
+  { table, spatialIndexes, names }: FacilityIndex,
+  criteria: Criteria,
+): QueryPlan {
   const { tags, name, textSpecialty } = criteria;
-  const getTagIndex = (tag: Tag) => index.spatialIndexes.get(tag) ?? EMPTY_INDEX;
+  const getTagIndex = (tag: Tag) => spatialIndexes.get(tag) ?? createLinearIndex(table, []);
   const rarestTag = tags.reduce((rarest, tag) =>
-    getTagIndex(tag).size < getTagIndex(rarest).size ? tag : rarest,
+    getTagIndex(tag).rowCount < getTagIndex(rarest).rowCount ? tag : rarest,
   );
   const spatialIndex = getTagIndex(rarestTag);
 
-  if (name && !textSpecialty) {
-    const candidates = index.names.listCandidates(name);
-    if (candidates.length <= spatialIndex.size * MAX_LINEAR_SCAN_RATIO) {
-      return { spatialIndex: createLinearIndex(candidates), isMatch: createPredicate(criteria) };
-    }
+  const nameRows = name && !textSpecialty ? names.listCandidateRows(name) : undefined;
+  if (nameRows && nameRows.length <= spatialIndex.rowCount * MAX_LINEAR_SCAN_RATIO) {
+    return {
+      table,
+      spatialIndex: createLinearIndex(table, nameRows),
+      isMatch: createPredicate(table, criteria),
+    };
   }
   const otherTags = tags.filter((tag) => tag !== rarestTag);
-  return { spatialIndex, isMatch: createPredicate({ ...criteria, tags: otherTags }) };
+  return { table, spatialIndex, isMatch: createPredicate(table, { ...criteria, tags: otherTags }) };
 }

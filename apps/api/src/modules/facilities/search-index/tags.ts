@@ -3,7 +3,7 @@ import type { FacilitySearchQuery } from '@salpim/contract/facility-query';
 import type { FacilityKind, Screening } from '@salpim/domain/facility';
 import type { Specialty } from '@salpim/domain/specialties';
 
-/** A property that a search can require. Each searchable tag has its own spatial index. */
+/** A property that a search can require. Each tag has its own spatial index. */
 export type Tag =
   | 'active'
   | FacilityKind
@@ -18,6 +18,7 @@ export type Tag =
 export function listFacilityTags(facility: Facility): Tag[] {
   if (facility.closedAt) return [`closed:${facility.kind}`];
   const tags: Tag[] = ['active', facility.kind];
+  if (facility.kind === 'pharmacy') return tags;
   if (facility.category === 'general' || facility.category === 'advanced') tags.push('general');
   if (facility.hasEmergencyRoom) tags.push('emergency');
   if (facility.specialists.length > 0) tags.push('specialist:any');
@@ -32,12 +33,13 @@ export function listRequiredTags(
   query: Partial<FacilitySearchQuery>,
   textSpecialty?: Specialty,
 ): Tag[] {
-  const tags: Tag[] = [query.kind ?? 'active'];
-  if (query.kind === 'pharmacy') return tags;
+  if (query.kind === 'pharmacy') return ['pharmacy'];
+  const tags: Tag[] = [];
   if (query.general) tags.push('general');
   if (query.emergency) tags.push('emergency');
   if (query.specialty) tags.push(`specialty:${query.specialty}`);
   if (query.specialist) tags.push(`specialist:${query.specialty ?? textSpecialty ?? 'any'}`);
   for (const screening of query.screening ?? []) tags.push(`screening:${screening}`);
-  return tags;
+  // Each of the tags above implies an active hospital.
+  return tags.length > 0 ? tags : [query.kind ?? 'active'];
 }
