@@ -11,7 +11,13 @@ import { useLanguage } from '../../lib/i18n';
 import { SPACING } from '../../lib/tokens';
 import { BadgeList } from './BadgeList';
 import { listFeatureBadges, listSpecialistBadges } from './badges';
-import { formatDistance, formatFacilityType, getFacilityAppearance, joinFacts } from './format';
+import {
+  formatDistance,
+  formatFacilityType,
+  getFacilityAppearance,
+  joinFacts,
+  shortenAddress,
+} from './format';
 import { openFacility } from './navigation';
 import { useOpenStateLabel } from './open-state';
 import { OpenStateText } from './OpenStateText';
@@ -45,7 +51,7 @@ export const FacilityRow = memo(function FacilityRow({
   const facts = joinFacts([
     distanceM !== undefined && formatDistance(distanceM),
     formatFacilityType(facility, t),
-    facility.address,
+    shortenAddress(facility.address),
   ]);
   const labelParts = [facility.name, openState.text, facts, ...badges.map(({ label }) => label)];
 

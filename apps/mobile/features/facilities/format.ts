@@ -1,8 +1,17 @@
 import type { Facility, FacilitySummary } from '@salpim/contract/facilities';
-import { getKoreaMinuteOfDay, MINUTE_MS } from '@salpim/domain/korea-time';
+import {
+  addDaysToDate,
+  getKoreaDate,
+  getKoreaMinuteOfDay,
+  getWeekday,
+  MINUTE_MS,
+  type IsoDate,
+} from '@salpim/domain/korea-time';
+import type { Language } from '@salpim/domain/language';
+import { findRegion, REGION_NAMES } from '@salpim/domain/regions';
 import type { TFunction } from 'i18next';
 import type { IconName } from '../../components/ui/Icon';
-import { formatNumber } from '../../lib/format';
+import { formatDate, formatNumber, formatWeekday } from '../../lib/format';
 import type { Tone } from '../../lib/tokens';
 
 export type FacilityTranslator = TFunction<'facilities'>;
@@ -48,4 +57,18 @@ export function formatDistance(distanceM: number): string {
 /** Returns "HH:mm" in Korea time. */
 export function formatKoreaTime(instant: Date): string {
   return new Date(getKoreaMinuteOfDay(instant) * MINUTE_MS).toISOString().slice(11, 16);
+}
+
+/** Names the weekday within the coming week, and the date after that. */
+export function formatUpcomingDay(date: IsoDate, now: Date, language: Language): string {
+  const isWithinWeek = date < addDaysToDate(getKoreaDate(now), 7);
+  return isWithinWeek ? formatWeekday(getWeekday(date), language) : formatDate(date, language);
+}
+
+/** Shortens the province's name, so that one line reaches the street. */
+export function shortenAddress(address: string): string {
+  return address.replace(/^\S+/, (firstWord) => {
+    const region = findRegion(firstWord);
+    return region ? REGION_NAMES[region].ko : firstWord;
+  });
 }

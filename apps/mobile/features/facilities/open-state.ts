@@ -1,14 +1,13 @@
 import type { FacilitySummary } from '@salpim/contract/facilities';
-import { addDaysToDate, getKoreaDate, getWeekday, type IsoDate } from '@salpim/domain/korea-time';
+import { addDaysToDate, getKoreaDate, type IsoDate } from '@salpim/domain/korea-time';
 import type { Language } from '@salpim/domain/language';
 import { getOpenState, type OpenState } from '@salpim/domain/opening-hours';
 import { decodeSchedule } from '@salpim/domain/schedule-codec';
 import { useTranslation } from 'react-i18next';
-import { formatWeekday } from '../../lib/format';
 import { useLanguage } from '../../lib/i18n';
 import type { Tone } from '../../lib/tokens';
 import { useNow } from '../../lib/use-now';
-import { formatKoreaTime, type FacilityTranslator } from './format';
+import { formatKoreaTime, formatUpcomingDay, type FacilityTranslator } from './format';
 import { useHolidayDates } from './queries';
 
 export interface OpenStateLabel {
@@ -28,7 +27,7 @@ function formatDayTime(date: IsoDate, time: string, { now, language, t }: LabelC
   const today = getKoreaDate(now);
   if (date === today) return time;
   if (date === addDaysToDate(today, 1)) return t('state.tomorrowAt', { time });
-  return `${formatWeekday(getWeekday(date), language)} ${time}`;
+  return `${formatUpcomingDay(date, now, language)} ${time}`;
 }
 
 function formatOpeningTime(instant: Date, context: LabelContext): string {

@@ -2,6 +2,7 @@ import { SPECIALTY_NAMES } from '@salpim/domain/specialties';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/ui/Badge';
 import { StaleDataNotice } from '../../components/ui/QueryView';
+import { formatNumber } from '../../lib/format';
 import { useLanguage } from '../../lib/i18n';
 import type { FindResults } from './queries';
 
@@ -27,7 +28,10 @@ export function ResultNotes({ results }: { results: FindResults }) {
         <Badge
           tone="amber"
           icon="time"
-          label={t('results.unlistedHours', { count: unlistedHoursCount })}
+          label={t('results.unlistedHours', {
+            count: unlistedHoursCount,
+            formattedCount: formatNumber(unlistedHoursCount),
+          })}
         />
       )}
     </>

@@ -52,7 +52,6 @@ export function ResultSummary({ results, onEnterArea }: ResultViewProps) {
         <Text variant="small" aria-live="polite" numberOfLines={2} style={styles.text}>
           {summary}
         </Text>
-        <Icon name="chevron-down" size={14} color="textSubtle" />
       </Touchable>
       <IconButton
         icon="locate"

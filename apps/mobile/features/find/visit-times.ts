@@ -1,11 +1,9 @@
 import { addDaysToDate, getKoreaDate, getWeekday, type IsoDate } from '@salpim/domain/korea-time';
 import type { Language } from '@salpim/domain/language';
-import { formatDate, formatWeekday } from '../../lib/format';
-import { formatKoreaTime } from '../facilities/format';
+import { formatKoreaTime, formatUpcomingDay } from '../facilities/format';
 
 const TONIGHT_TIMES = ['21:00', '22:00', '23:00'];
 const SUNDAY_MORNING_TIME = '10:00';
-const DAYS_PER_WEEK = 7;
 
 interface VisitPreset {
   name: 'tonight' | 'sundayMorning';
@@ -22,7 +20,7 @@ export function listVisitPresets(now: Date): VisitPreset[] {
   const latestSunday = addDaysToDate(today, -getWeekday(today));
   const candidates = {
     tonight: TONIGHT_TIMES.map((time) => toKoreaInstant(today, time)),
-    sundayMorning: [latestSunday, addDaysToDate(latestSunday, DAYS_PER_WEEK)].map((date) =>
+    sundayMorning: [latestSunday, addDaysToDate(latestSunday, 7)].map((date) =>
       toKoreaInstant(date, SUNDAY_MORNING_TIME),
     ),
   };
@@ -32,10 +30,6 @@ export function listVisitPresets(now: Date): VisitPreset[] {
   });
 }
 
-/** Names the weekday within the coming week, and the date after that. */
 export function formatVisitTime(instant: Date, now: Date, language: Language): string {
-  const date = getKoreaDate(instant);
-  const isWithinWeek = date < addDaysToDate(getKoreaDate(now), DAYS_PER_WEEK);
-  const day = isWithinWeek ? formatWeekday(getWeekday(date), language) : formatDate(date, language);
-  return `${day} ${formatKoreaTime(instant)}`;
+  return `${formatUpcomingDay(getKoreaDate(instant), now, language)} ${formatKoreaTime(instant)}`;
 }

@@ -15,6 +15,7 @@ export function createMap(container: HTMLElement): LeafletMap {
     maxZoom: MAX_ZOOM,
     zoomSnap: 0,
     zoomControl: false,
+    inertia: false,
     attributionControl: Boolean(TILE_URL),
     // The end of a zoom animation throws if the map was removed meanwhile.
     zoomAnimation: false,

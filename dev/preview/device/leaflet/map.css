@@ -1,7 +1,9 @@
-.salpim-map.leaflet-container {
+.salpim-map {
   position: absolute;
   inset: 0;
   z-index: 0;
+}
+.salpim-map.leaflet-container {
   background: var(--map-ground);
   font-family: Inter, sans-serif;
 }

@@ -1,19 +1,14 @@
 import type { FacilityResult } from '@salpim/contract/facilities';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
-import { Column } from '../../../components/ui/Layout';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { i18next } from '../../../lib/i18n';
-import { RADII, SPACING } from '../../../lib/tokens';
 import { showToast } from '../../../store/toast';
 import { useFindStore } from '../find-store';
-import { ResultNotes } from '../ResultNotes';
-import { ResultSummary, type ResultViewProps } from '../ResultSummary';
+import type { ResultViewProps } from '../ResultSummary';
 import { ClusterSheet } from './ClusterSheet';
 import { GuardedMap } from './GuardedMap';
-import { MapCard } from './MapCard';
-import { getZoom, getZoomRegion, type MapSize } from './regions';
+import { MapOverlay } from './MapOverlay';
+import { getZoom, getZoomRegion, isInsideRegion, type MapSize } from './regions';
 import { useMapCamera } from './use-map-camera';
 import { useMarkers } from './use-markers';
 
@@ -27,9 +22,8 @@ function fallBackToList(): void {
 }
 
 export function ResultMap(props: ResultViewProps) {
-  const { t } = useTranslation('find');
   const { results } = props;
-  const { center, radiusKm } = results.search;
+  const { center } = results.search;
   const camera = useMapCamera(results);
   const [size, setSize] = useState<MapSize>(useWindowDimensions());
   const [selectedId, setSelectedId] = useState<string>();
@@ -38,6 +32,7 @@ export function ResultMap(props: ResultViewProps) {
     places: [] as FacilityResult[],
   });
   const selectedPlace = results.data?.items.find((place) => place.id === selectedId);
+  const deselectPlace = () => setSelectedId(undefined);
 
   const markers = useMarkers(results, {
     zoom: getZoom(camera.visibleRegion, size),
@@ -50,7 +45,7 @@ export function ResultMap(props: ResultViewProps) {
       if (clearLat < visibleRegion.lat) camera.moveTo({ ...visibleRegion, lat: clearLat });
     },
     onClusterPress(cluster) {
-      setSelectedId(undefined);
+      deselectPlace();
       if (cluster.expansionZoom === null) setClusterSheet({ isOpen: true, places: cluster.items });
       else
         camera.moveTo(getZoomRegion(cluster, cluster.expansionZoom + EXPANSION_ZOOM_MARGIN, size));
@@ -65,32 +60,22 @@ export function ResultMap(props: ResultViewProps) {
     >
       <GuardedMap
         targetRegion={camera.targetRegion}
-        searchCircle={{ lat: center.lat, lng: center.lng, radiusM: radiusKm * 1000 }}
+        searchCircle={{ lat: center.lat, lng: center.lng, radiusM: results.coveredRadiusM }}
         markers={markers}
-        onRegionChange={camera.handleRegionChange}
-        onBackgroundPress={() => setSelectedId(undefined)}
+        onRegionChange={(region) => {
+          camera.handleRegionChange(region);
+          if (selectedPlace && !isInsideRegion(selectedPlace, region)) deselectPlace();
+        }}
+        onBackgroundPress={deselectPlace}
         onFailure={fallBackToList}
       />
-      <Column gap="sm" style={styles.topOverlay}>
-        <ResultSummary {...props} />
-        <ResultNotes results={results} />
-        {camera.hasMoved && (
-          <Button
-            isCompact
-            icon="refresh"
-            label={t('map.searchHere')}
-            onPress={camera.searchVisibleRegion}
-            style={styles.searchButton}
-          />
-        )}
-      </Column>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.bottomOverlay}
-        contentContainerStyle={styles.cards}
-      >
-        <MapCard {...props} selectedPlace={selectedPlace} />
-      </ScrollView>
+      <MapOverlay
+        {...props}
+        selectedPlace={selectedPlace}
+        hasMoved={camera.hasMoved}
+        onDeselect={deselectPlace}
+        onSearchHere={camera.searchVisibleRegion}
+      />
       <ClusterSheet
         {...clusterSheet}
         rowContext={results.rowContext}
@@ -100,11 +85,4 @@ export function ResultMap(props: ResultViewProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'space-between', overflow: 'hidden' },
-  topOverlay: { padding: SPACING.sm, paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
-  searchButton: { alignSelf: 'center', borderRadius: RADII.pill },
-  // The bottom margin leaves the map's attribution and the raised tab button uncovered.
-  bottomOverlay: { flexGrow: 0, marginHorizontal: SPACING.md, marginBottom: 32 },
-  cards: { gap: SPACING.sm },
-});
+const styles = StyleSheet.create({ container: { flex: 1, overflow: 'hidden' } });

@@ -4,7 +4,7 @@ import { TILE_SIZE } from './regions';
 
 // At this zoom a marker covers about one building.
 const MAX_ZOOM = 18;
-const CLUSTER_RADIUS = 44;
+const CLUSTER_RADIUS = 38;
 const WORLD_BOUNDS: [number, number, number, number] = [-180, -90, 180, 90];
 
 export interface Cluster<Item> extends Coordinates {

@@ -45,3 +45,10 @@ export function hasMovedFrom(region: MapRegion, center: Coordinates): boolean {
   );
   return offset > MOVED_SPAN_RATIO;
 }
+
+export function isInsideRegion({ lat, lng }: Coordinates, region: MapRegion): boolean {
+  return (
+    Math.abs(lat - region.lat) <= region.latSpan / 2 &&
+    Math.abs(lng - region.lng) <= region.lngSpan / 2
+  );
+}

@@ -42,7 +42,9 @@ export function RadiusOptions({ onDone }: { onDone: () => void }) {
           value={radiusKm}
           onSlidingStart={() => setDraggedKm(radiusKm)}
           // A screen reader changes the value without a drag.
-          onValueChange={draggedKm === null ? setRadius : setDraggedKm}
+          onValueChange={(value) =>
+            (draggedKm === null ? setRadius : setDraggedKm)(Math.round(value))
+          }
           onSlidingComplete={(value) => {
             setRadius(Math.round(value));
             setDraggedKm(null);
