@@ -65,3 +65,11 @@ test('a 404 removes the stored copy', async () => {
 
   expect(queryClient.getQueryData(['article'])).toBeUndefined();
 });
+
+test('clearCachedQueries removes restored queries from memory', async () => {
+  await fetchData('article', 'text', keepOffline('reading'));
+  await restartApp();
+  await clearCachedQueries();
+
+  expect(queryClient.getQueryData(['article'])).toBeUndefined();
+});

@@ -77,12 +77,11 @@ export async function restoreOfflineCache(): Promise<void> {
     .sort((first, second) => first.stored.updatedAt - second.stored.updatedAt);
   for (const { storageKey, json, stored } of records) {
     trackEntry(storageKey, stored, json);
-    queryClient.getQueryCache().build(queryClient, {
-      ...keepOffline(stored.group),
-      queryKey: stored.queryKey,
-      initialData: stored.data,
-      initialDataUpdatedAt: stored.updatedAt,
-    });
+    // Not `initialData`: a reset returns to that, so it would survive signing out.
+    queryClient
+      .getQueryCache()
+      .build(queryClient, { ...keepOffline(stored.group), queryKey: stored.queryKey })
+      .setState({ status: 'success', data: stored.data, dataUpdatedAt: stored.updatedAt });
   }
 }
 
