@@ -4,8 +4,13 @@ import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 4000;
 
-/** Pool options for serving requests: a stalled database must fail a request, not hang it. */
-export const REQUEST_POOL_OPTIONS: pg.PoolConfig = { max: 20, query_timeout: 8000 };
+export const REQUEST_POOL_OPTIONS: pg.PoolConfig = {
+  max: 20,
+  // A stalled database must fail a request, not hang it.
+  query_timeout: 8000,
+  // Starting parallel workers or the JIT compiler takes longer than any request's query.
+  options: '-c max_parallel_workers_per_gather=0 -c jit=off',
+};
 
 export function connectDatabase(url: string, options: pg.PoolConfig = {}) {
   const pool = new pg.Pool({
