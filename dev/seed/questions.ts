@@ -35,7 +35,7 @@ async function getUser({ db }: Services, email: string): Promise<User> {
 function getReferences(diseaseSlug: string): string[] {
   const disease = STARTER_LIBRARY.diseases.find(({ slug }) => slug === diseaseSlug);
   if (!disease) throw new Error(`No starter disease has the slug "${diseaseSlug}"`);
-  return disease.references;
+  return disease.references.slice(0, 1);
 }
 
 function shiftClock(services: Services, offsetHours: number): Services {

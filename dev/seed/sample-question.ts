@@ -6,7 +6,7 @@ export interface SampleAnswer {
   helpfulCount?: number;
   /** Appended to the body in a later edit. */
   correction?: string;
-  /** The note cites the references of this starter encyclopedia entry. */
+  /** The note cites the first reference of this starter encyclopedia entry. */
   evidence?: { diseaseSlug: string; text: string };
 }
 

@@ -7,7 +7,7 @@ const en = {
   inbox: {
     title: 'Doctor inbox',
     subtitle: 'Questions in your specialty',
-    tabs: { open: 'Waiting', answered: 'Second opinion', mine: 'My answers' },
+    tabs: { open: 'Waiting', answered: 'Second opinion', mine: 'Mine' },
     overdue: 'Over 72 hours',
     urgent: 'May be urgent',
     empty: {

@@ -1,7 +1,8 @@
 import { ANSWER_LENGTH } from '@salpim/contract/answers';
 import type { QuestionDetail } from '@salpim/contract/questions';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Divider } from '../../components/ui/Layout';
@@ -17,8 +18,10 @@ import { useAnswerForm } from './use-answer-form';
 
 export function AnswerForm({ question }: { question: QuestionDetail }) {
   const { t } = useTranslation('doctor');
+  const [scrollView, setScrollView] = useState<ScrollView | null>(null);
+  const revealError = () => scrollView?.scrollToEnd({ animated: false });
   const { control, isCorrection, isSubmitting, submitAndOpenQuestion, submitAndOpenNext } =
-    useAnswerForm(question);
+    useAnswerForm(question, revealError);
   const otherAnswers = question.answers.filter((answer) => !answer.isMine);
 
   const footer = isCorrection ? (
@@ -44,7 +47,7 @@ export function AnswerForm({ question }: { question: QuestionDetail }) {
   );
 
   return (
-    <Screen title={t('answer.title')} footer={footer}>
+    <Screen title={t('answer.title')} footer={footer} scrollRef={setScrollView}>
       <QuestionContent question={question} />
       {otherAnswers.length > 0 && (
         <Section title={t('answer.earlierAnswers')}>

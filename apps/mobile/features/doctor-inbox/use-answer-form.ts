@@ -8,7 +8,7 @@ import { getAnswerDraft, saveAnswerDraft } from '../../store/question-drafts';
 import { showToast } from '../../store/toast';
 import { fetchNextQuestion, useSaveAnswer } from './queries';
 
-export function useAnswerForm(question: QuestionDetail) {
+export function useAnswerForm(question: QuestionDetail, onInvalid: () => void) {
   const { t } = useTranslation('doctor');
   const navigation = useNavigation();
   const ownAnswer = question.answers.find((answer) => answer.isMine);
@@ -35,14 +35,16 @@ export function useAnswerForm(question: QuestionDetail) {
   }
 
   function submitAnswer(onSaved: () => unknown) {
-    void handleSubmit((values) =>
-      mutation.mutate(values, {
-        onSuccess: () => {
-          showToast(t(ownAnswer ? 'answer.corrected' : 'answer.sent'));
-          onSaved();
-        },
-        onError: (error) => showServerFieldErrors(error, setError),
-      }),
+    void handleSubmit(
+      (values) =>
+        mutation.mutate(values, {
+          onSuccess: () => {
+            showToast(t(ownAnswer ? 'answer.corrected' : 'answer.sent'));
+            onSaved();
+          },
+          onError: (error) => showServerFieldErrors(error, setError),
+        }),
+      onInvalid,
     )();
   }
 

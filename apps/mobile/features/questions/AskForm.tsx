@@ -14,16 +14,16 @@ import { SimilarQuestions } from './SimilarQuestions';
 import { UrgencyBanner } from './UrgencyBanner';
 import { useAskForm } from './use-ask-form';
 
-export function AskForm() {
+export function AskForm({ onDiscard }: { onDiscard: () => void }) {
   const { t } = useTranslation('questions');
   const scrollRef = useRef<ScrollView>(null);
-  const { control, submitQuestion, discardDraft, isSubmitting } = useAskForm();
+  const { control, submitQuestion, isSubmitting } = useAskForm();
   const [specialty, title, body] = useWatch({ control, name: ['specialty', 'title', 'body'] });
   const titleLength = countCharacters(title);
 
   const handleSubmit = () => {
     // The form focuses an invalid text field, but a picker cannot take focus.
-    if (!specialty) scrollRef.current?.scrollTo({ y: 0 });
+    if (!specialty) scrollRef.current?.scrollTo({ y: 0, animated: false });
     void submitQuestion();
   };
 
@@ -33,11 +33,7 @@ export function AskForm() {
       scrollRef={scrollRef}
       headerActions={
         !!(title || body) && (
-          <IconButton
-            icon="trash-outline"
-            label={t('ask.discard')}
-            onPress={() => void discardDraft()}
-          />
+          <IconButton icon="trash-outline" label={t('ask.discard')} onPress={onDiscard} />
         )
       }
       footer={

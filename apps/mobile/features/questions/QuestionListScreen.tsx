@@ -69,7 +69,7 @@ export function QuestionListScreen() {
         // A new filter starts at the top of its results.
         key={`${specialty}:${q}`}
         query={query}
-        header={user?.doctor && <InboxLink />}
+        header={user?.doctor && !q && <InboxLink />}
         renderItem={(question) => <QuestionCard question={question} />}
         empty={
           q

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showServerFieldErrors, useSchemaForm } from '../../lib/forms';
-import { requestConfirmation } from '../../store/confirmation';
 import { saveQuestionDraft, useDraftStore } from '../../store/question-drafts';
 import { showToast } from '../../store/toast';
 import { useCreateQuestion } from './queries';
@@ -14,7 +13,7 @@ const getDraft = () => useDraftStore.getState().question;
 
 export function useAskForm() {
   const { t } = useTranslation('questions');
-  const { control, subscribe, handleSubmit, setError, reset } = useSchemaForm(questionInputSchema, {
+  const { control, subscribe, handleSubmit, setError } = useSchemaForm(questionInputSchema, {
     ...EMPTY_VALUES,
     ...getDraft()?.values,
   });
@@ -42,20 +41,10 @@ export function useAskForm() {
     ),
   );
 
-  async function discardDraft() {
-    const isConfirmed = await requestConfirmation({
-      title: t('ask.discardTitle'),
-      message: t('ask.discardMessage'),
-      confirmLabel: t('ask.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) reset(EMPTY_VALUES);
-  }
-
   return {
     control,
     submitQuestion,
-    discardDraft,
+
     isSubmitting: mutation.isPending || mutation.isSuccess,
   };
 }

@@ -7,8 +7,10 @@ import {
   type ReportTarget,
 } from '@salpim/contract/reports';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Field } from '../../components/ui/Field';
@@ -22,28 +24,32 @@ import { showToast } from '../../store/toast';
 
 export function ReportForm({ target }: { target: ReportTarget }) {
   const { t } = useTranslation('reports');
+  const [scrollView, setScrollView] = useState<ScrollView | null>(null);
   const { control, handleSubmit, setError } = useSchemaForm(reportFormSchema, { detail: '' });
   const { field, fieldState } = useController({ control, name: 'reason' });
   const mutation = useMutation({
     mutationFn: (body: ReportInput) => callApi(reportEndpoints.create, { body }),
   });
 
-  const submitReport = handleSubmit((values) =>
-    mutation.mutate(
-      { ...target, ...values },
-      {
-        onSuccess: () => {
-          showToast(t('sent'));
-          goBack();
+  const submitReport = handleSubmit(
+    (values) =>
+      mutation.mutate(
+        { ...target, ...values },
+        {
+          onSuccess: () => {
+            showToast(t('sent'));
+            goBack();
+          },
+          onError: (error) => showServerFieldErrors(error, setError),
         },
-        onError: (error) => showServerFieldErrors(error, setError),
-      },
-    ),
+      ),
+    (errors) => errors.detail && scrollView?.scrollToEnd({ animated: false }),
   );
 
   return (
     <Screen
       title={t(`titles.${target.targetType}`)}
+      scrollRef={setScrollView}
       footer={
         <Button
           label={t('send')}
