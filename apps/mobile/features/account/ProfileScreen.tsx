@@ -1,5 +1,6 @@
 import { profileSchema } from '@salpim/contract/account';
 import { NICKNAME_LENGTH, type User } from '@salpim/contract/user';
+import { withMessage } from '@salpim/contract/validation';
 import { SEXES } from '@salpim/domain/user';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -23,6 +24,13 @@ const profileFormSchema = profileSchema.extend({
   birthYear: z
     .string()
     .trim()
+    .refine(
+      (text) => /^(\d{4})?$/.test(text),
+      withMessage({
+        ko: '1985처럼 숫자 4자리로 입력해 주세요.',
+        en: 'Enter four digits, such as 1985.',
+      }),
+    )
     .transform((text) => (text === '' ? null : Number(text)))
     .pipe(profileSchema.shape.birthYear),
 });

@@ -5,7 +5,6 @@ import {
 } from '@salpim/contract/notifications';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/ui/Badge';
 import { PressableCard } from '../../components/ui/Card';
 import type { IconName } from '../../components/ui/Icon';
 import { IconTile } from '../../components/ui/IconTile';
@@ -44,7 +43,7 @@ export function NotificationCard({ notification }: { notification: Notification 
   const { icon, tone, getPath } = PRESENTATIONS[kind];
   const title = NOTIFICATION_TITLES[kind][language];
   const timeAgo = formatTimeAgo(createdAt, language);
-  const labelParts = isRead ? [title, timeAgo] : [t('notifications.unread'), title, timeAgo];
+  const caption = isRead ? timeAgo : `${t('notifications.unread')} · ${timeAgo}`;
 
   const openTarget = () => {
     if (!isRead) markRead.mutate(id);
@@ -52,16 +51,15 @@ export function NotificationCard({ notification }: { notification: Notification 
   };
 
   return (
-    <PressableCard label={labelParts.join(', ')} onPress={openTarget}>
+    <PressableCard label={`${title}, ${caption}`} onPress={openTarget}>
       <Row gap="md">
         <IconTile icon={icon} tone={isRead ? 'neutral' : tone} />
         <Column gap="none" grow>
           <Text variant={isRead ? 'body' : 'label'}>{title}</Text>
-          <Text variant="small" color="textSubtle">
-            {timeAgo}
+          <Text variant="small" color={isRead ? 'textSubtle' : 'brand'}>
+            {caption}
           </Text>
         </Column>
-        {!isRead && <Badge tone="brand" label={t('notifications.unread')} />}
       </Row>
     </PressableCard>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { Column } from '../../components/ui/Layout';
@@ -10,16 +10,24 @@ export const WELCOME_PAGES = [
   {
     name: 'ask',
     tone: 'brand',
+    mainIcon: 'chatbubbles',
     icons: { first: 'shield-checkmark', second: 'library', third: 'eye-off' },
   },
-  { name: 'find', tone: 'mint', icons: { first: 'time', second: 'calendar', third: 'ribbon' } },
+  {
+    name: 'find',
+    tone: 'mint',
+    mainIcon: 'location',
+    icons: { first: 'time', second: 'calendar', third: 'ribbon' },
+  },
   {
     name: 'remind',
     tone: 'amber',
+    mainIcon: 'medkit',
     icons: { first: 'alarm', second: 'document-text', third: 'gift' },
   },
 ] as const;
 
+const MIN_HEIGHT_FOR_ICON = 780;
 const HIGHLIGHTS = ['first', 'second', 'third'] as const;
 
 interface WelcomePageProps {
@@ -28,11 +36,18 @@ interface WelcomePageProps {
   isCurrent: boolean;
 }
 
-export function WelcomePage({ page: { name, tone, icons }, width, isCurrent }: WelcomePageProps) {
+export function WelcomePage({ page, width, isCurrent }: WelcomePageProps) {
   const { t } = useTranslation('account');
+  const { name, tone, mainIcon, icons } = page;
+  const hasRoomForIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   return (
     <ScrollView aria-hidden={!isCurrent} style={{ width }} contentContainerStyle={styles.page}>
       <Card tone={tone} style={styles.illustration}>
+        {hasRoomForIcon && (
+          <Column align="center" style={styles.mainIcon}>
+            <IconTile icon={mainIcon} tone={tone} size={112} isOnTint />
+          </Column>
+        )}
         {HIGHLIGHTS.map((highlight) => (
           <Card
             key={highlight}
@@ -66,6 +81,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
   },
   illustration: { flexGrow: 1, justifyContent: 'center', borderRadius: RADII.sheet },
+  mainIcon: { marginBottom: SPACING.lg },
   highlight: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
   shiftedLeft: { marginRight: '12%' },
   shiftedRight: { marginLeft: '12%' },

@@ -16,7 +16,7 @@ const en = {
     hours: { title: 'Pharmacy and emergency hours', publisher: 'National Medical Center' },
     screenings: {
       title: 'Cancer screening centres',
-      publisher: 'National Health Insurance Service and district offices',
+      publisher: 'NHIS and district offices',
     },
     stations: { title: 'Stations', publisher: 'Seoul Open Data Plaza' },
     leaflets: { title: 'Medicine leaflets', publisher: 'Ministry of Food and Drug Safety' },

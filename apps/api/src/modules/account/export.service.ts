@@ -8,7 +8,7 @@ import { exportMedicationData } from '../medications/personal-data.service';
 import { exportNotifications } from '../notifications/notifications.service';
 import { exportQuestionData } from '../questions/personal-data.service';
 
-export const EXPORT_LIMIT = { name: 'export', points: 20, durationSec: 3600 };
+const EXPORT_LIMIT = { name: 'export', points: 20, durationSec: 3600 };
 
 export async function exportUserData({ db, clock, rateLimiter }: Services, user: User) {
   await rateLimiter.consumeShared(EXPORT_LIMIT, user.id);

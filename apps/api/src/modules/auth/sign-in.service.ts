@@ -107,11 +107,6 @@ async function findOrCreateUserId(
   return getOnlyRow(rows).id;
 }
 
-async function resetEmailLimits({ rateLimiter }: Services, email: string): Promise<void> {
-  await rateLimiter.resetShared(SEND_LIMIT_BY_EMAIL, email);
-  await rateLimiter.resetShared(GUESS_LIMIT_BY_EMAIL, email);
-}
-
 export async function signIn(
   services: Services,
   input: SignInInput,
@@ -128,15 +123,9 @@ export async function signIn(
   if (!session)
     throw new HttpError(authErrors.code_invalid, { fields: { code: authErrors.code_invalid } });
 
-  await resetEmailLimits(services, input.email);
+  await services.rateLimiter.resetShared(SEND_LIMIT_BY_EMAIL, input.email);
+  await services.rateLimiter.resetShared(GUESS_LIMIT_BY_EMAIL, input.email);
   return session;
-}
-
-/** Deletes the code and counters that are stored under the hash of `email`. */
-export async function eraseSignInData(services: Services, email: string): Promise<void> {
-  const emailHash = hashWithSecret(services.settings.AUTH_SECRET, email);
-  await services.db.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));
-  await resetEmailLimits(services, email);
 }
 
 export async function purgeExpiredCodes({ db, clock }: Services): Promise<void> {

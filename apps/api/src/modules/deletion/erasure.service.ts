@@ -1,15 +1,15 @@
 import { commonErrors } from '@salpim/contract/errors';
 import type { User } from '@salpim/contract/user';
 import { ERASURE_DELAY_MS } from '@salpim/domain/deletion';
-import { eq, lte } from 'drizzle-orm';
+import { eq, inArray, lte, sql } from 'drizzle-orm';
+import { hashWithSecret } from '../../common/hash';
 import { HttpError } from '../../common/http-error';
-import { WRITE_LIMIT } from '../../common/rate-limiter';
 import type { Services } from '../../common/services';
 import type { Executor } from '../../db/client';
+import { signInCodes } from '../../db/schema/auth';
+import { rateLimits } from '../../db/schema/rate-limits';
 import { users } from '../../db/schema/users';
-import { EXPORT_LIMIT } from '../account/export.service';
 import { anonymizeAuditTarget, recordAuditEntry } from '../audit/audit.service';
-import { eraseSignInData } from '../auth/sign-in.service';
 import { cancelRequestedOrders } from '../gifts/orders.service';
 import { enqueueMail } from '../outbox/outbox.service';
 import { eraseQuestionData } from '../questions/personal-data.service';
@@ -38,6 +38,14 @@ async function deleteAccountRows(
   await enqueueMail(tx, { ...RESULT_MAILS[user.language], recipient: user.email, createdAt: now });
 }
 
+/** Deletes the rows that are keyed by a hash of `subjects`, and so have no foreign key. */
+async function deleteHashedRows({ db, settings }: Services, subjects: string[]): Promise<void> {
+  const hashes = subjects.map((subject) => hashWithSecret(settings.AUTH_SECRET, subject));
+  await db.delete(signInCodes).where(inArray(signInCodes.emailHash, hashes));
+  // A key is "<limit name>:<hash>".
+  await db.delete(rateLimits).where(inArray(sql`split_part(${rateLimits.key}, ':', 2)`, hashes));
+}
+
 interface Erasure {
   userId: string;
   /** The latest request time that qualifies. */
@@ -61,9 +69,8 @@ async function eraseAccount(
   });
   if (!erasedEmail) return false;
 
-  await eraseSignInData(services, erasedEmail);
-  await services.rateLimiter.resetShared(WRITE_LIMIT, userId);
-  await services.rateLimiter.resetShared(EXPORT_LIMIT, userId);
+  // After the commit, because a sign-in locks its code before its user and could deadlock.
+  await deleteHashedRows(services, [erasedEmail, userId]);
   return true;
 }
 
