@@ -1,0 +1,1 @@
+export { DeletionsPage as default } from '../../../features/people/DeletionsPage';

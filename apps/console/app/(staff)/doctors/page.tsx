@@ -1,0 +1,1 @@
+export { DoctorsPage as default } from '../../../features/doctors/DoctorsPage';

@@ -1,0 +1,1 @@
+export { GiftsPage as default } from '../../../features/gifts/GiftsPage';

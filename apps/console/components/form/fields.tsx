@@ -1,0 +1,144 @@
+import { countCharacters } from '@salpim/domain/text';
+import { useId, type ComponentProps } from 'react';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import type { Option } from '../../lib/options';
+import { Checkbox } from '../ui/Checkbox';
+import { Input, TextArea } from '../ui/Input';
+import { Select } from '../ui/Select';
+import { Field, FieldError } from './Field';
+
+interface BoundFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: Path<Values>;
+  label: string;
+  hint?: string;
+}
+
+interface CounterProps {
+  /** Shows a counter. Longer text is refused by the schema, never truncated. */
+  maxCharacters?: number;
+}
+
+function formatCounter(text: string, maxCharacters: number | undefined) {
+  return maxCharacters === undefined ? undefined : `${countCharacters(text)} / ${maxCharacters}`;
+}
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  maxCharacters,
+  ...inputProps
+}: BoundFieldProps<Values, Output> & CounterProps & ComponentProps<'input'>) {
+  const { field, fieldState } = useController({ control, name });
+  const text: string = field.value ?? '';
+  return (
+    <Field
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      counter={formatCounter(text, maxCharacters)}
+    >
+      {(controlProps) => <Input {...controlProps} {...field} value={text} {...inputProps} />}
+    </Field>
+  );
+}
+
+export function TextAreaField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  maxCharacters,
+  ...textAreaProps
+}: BoundFieldProps<Values, Output> & CounterProps & ComponentProps<'textarea'>) {
+  const { field, fieldState } = useController({ control, name });
+  const text: string = field.value ?? '';
+  return (
+    <Field
+      label={label}
+      hint={hint}
+      error={fieldState.error?.message}
+      counter={formatCounter(text, maxCharacters)}
+    >
+      {(controlProps) => <TextArea {...controlProps} {...field} value={text} {...textAreaProps} />}
+    </Field>
+  );
+}
+
+/** Holds a number, or null while the input is empty. */
+export function NumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  ...inputProps
+}: BoundFieldProps<Values, Output> & ComponentProps<'input'>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      {(controlProps) => (
+        <Input
+          type="number"
+          {...controlProps}
+          {...field}
+          value={field.value ?? ''}
+          onChange={({ target }) =>
+            field.onChange(target.value === '' ? null : target.valueAsNumber)
+          }
+          {...inputProps}
+        />
+      )}
+    </Field>
+  );
+}
+
+/** Holds an option's value, or null while `emptyLabel` is selected. */
+export function SelectField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  ...selectProps
+}: BoundFieldProps<Values, Output> & { options: Option<string>[]; emptyLabel?: string }) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      {(controlProps) => (
+        <Select
+          {...controlProps}
+          {...field}
+          onChange={(value) => field.onChange(value ?? null)}
+          {...selectProps}
+        />
+      )}
+    </Field>
+  );
+}
+
+export function CheckboxField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+}: BoundFieldProps<Values, Output>) {
+  const {
+    field: { value, ...field },
+    fieldState,
+  } = useController({ control, name });
+  const errorId = useId();
+  return (
+    <div className="flex flex-col gap-1">
+      <Checkbox
+        {...field}
+        label={label}
+        checked={Boolean(value)}
+        aria-invalid={fieldState.invalid}
+        aria-describedby={errorId}
+      />
+      <FieldError id={errorId} message={fieldState.error?.message} />
+      {hint && <p className="pl-7.5 text-xs text-subtle">{hint}</p>}
+    </div>
+  );
+}

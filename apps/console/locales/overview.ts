@@ -1,0 +1,152 @@
+import type { Translation } from './translation';
+
+const en = {
+  queues: {
+    inboxQuestions: 'Your inbox',
+    pendingQuestions: 'Questions to review',
+    openQuestions: 'Waiting for a doctor',
+    overdueQuestions: 'Waiting over 72 hours',
+    answersWithoutEvidence: 'Answers without evidence',
+    pendingDoctors: 'Doctors to verify',
+    openReports: 'Open reports',
+    requestedOrders: 'Gifts to send',
+    deletionRequests: 'Deletion requests',
+  },
+  waiting: {
+    title: 'Waiting longest',
+    pending: 'For review',
+    open: 'For a doctor',
+    none: 'No question is waiting.',
+  },
+  activity: {
+    title: 'Last 30 days',
+    view: 'View',
+    views: { chart: 'Chart', table: 'Table' },
+    date: 'Date',
+    questions: 'Questions asked',
+    timeToAnswer: 'Median time to first answer',
+    hoursToAnswer: 'Median hours to first answer',
+    chartLabel: '{{title}} on each of the last 30 days. The table view has the figures.',
+    empty: 'No questions in the last 30 days',
+  },
+  checklist: {
+    title: 'Set-up checklist',
+    progress: '{{done}} of {{total}} in order',
+    passed: 'In order',
+    failed: 'Needs attention',
+    places: {
+      title: 'Hospitals and pharmacies',
+      none: 'No public list has been imported. Upload HIRA’s files.',
+      missing: {
+        hospital: 'The hospital list has not been imported.',
+        pharmacy: 'The pharmacy list has not been imported.',
+      },
+      outdated: 'The data is from {{date}}. Upload a newer release.',
+      current: 'The data is from {{date}}.',
+    },
+    doctors: {
+      title: 'Doctors',
+      none: 'No doctor is verified yet, so nobody can answer.',
+      missing: 'No doctor for: {{specialties}}.',
+      complete: 'Every specialty has a doctor.',
+    },
+    articles: { title: 'Articles' },
+    encyclopedia: { title: 'Encyclopedia' },
+    nonePublished: 'Nothing is published. Review the drafts and publish them.',
+    published: '{{count}} published.',
+    quiz: {
+      title: 'Daily quiz',
+      none: 'There is no quiz today. Fill the calendar.',
+      low_one: 'Only today has a quiz. Fill the calendar.',
+      low_other: 'Only the next {{count}} days have a quiz. Fill the calendar.',
+      filled: 'The next {{count}} days have a quiz.',
+    },
+    gifts: {
+      title: 'Gifts',
+      none: 'No gift is on offer and in stock.',
+      available: '{{count}} on offer and in stock.',
+    },
+    holidays: {
+      title: 'Public holidays',
+      none: 'No holiday is listed ahead. Add the announced dates.',
+      low: 'The list ends on {{date}}. Add the following dates.',
+      filled: 'Listed until {{date}}.',
+    },
+  },
+};
+
+const ko: Translation<typeof en> = {
+  queues: {
+    inboxQuestions: '내 질문함',
+    pendingQuestions: '검토할 질문',
+    openQuestions: '답변 대기',
+    overdueQuestions: '72시간 넘게 대기',
+    answersWithoutEvidence: '근거가 필요한 답변',
+    pendingDoctors: '인증할 의사',
+    openReports: '처리할 신고',
+    requestedOrders: '보낼 선물',
+    deletionRequests: '삭제 요청',
+  },
+  waiting: {
+    title: '가장 오래 기다린 질문',
+    pending: '검토 대기',
+    open: '답변 대기',
+    none: '기다리는 질문이 없어요.',
+  },
+  activity: {
+    title: '최근 30일',
+    view: '보기 방식',
+    views: { chart: '그래프', table: '표' },
+    date: '날짜',
+    questions: '질문 수',
+    timeToAnswer: '첫 답변까지 걸린 시간(중앙값)',
+    hoursToAnswer: '첫 답변까지 걸린 시간(중앙값, 단위: 시간)',
+    chartLabel: '최근 30일의 날짜별 {{title}}. 수치는 표 보기에 있어요.',
+    empty: '최근 30일 동안 질문이 없었어요',
+  },
+  checklist: {
+    title: '운영 점검',
+    progress: '{{total}}개 중 {{done}}개 정상',
+    passed: '정상',
+    failed: '확인 필요',
+    places: {
+      title: '병원과 약국',
+      none: '가져온 공공 데이터가 없어요. 심평원 파일을 올려 주세요.',
+      missing: {
+        hospital: '병원 목록을 아직 가져오지 않았어요.',
+        pharmacy: '약국 목록을 아직 가져오지 않았어요.',
+      },
+      outdated: '{{date}} 기준 데이터예요. 새 자료를 올려 주세요.',
+      current: '{{date}} 기준 데이터예요.',
+    },
+    doctors: {
+      title: '의사',
+      none: '인증된 의사가 없어서 아무도 답변할 수 없어요.',
+      missing: '의사가 없는 진료과: {{specialties}}',
+      complete: '모든 진료과에 의사가 있어요.',
+    },
+    articles: { title: '건강 기사' },
+    encyclopedia: { title: '질병 백과' },
+    nonePublished: '게시된 글이 없어요. 초안을 검토하고 게시해 주세요.',
+    published: '{{count}}개를 게시했어요.',
+    quiz: {
+      title: '오늘의 퀴즈',
+      none: '오늘 나갈 퀴즈가 없어요. 달력을 채워 주세요.',
+      low_other: '퀴즈가 {{count}}일치만 남았어요. 달력을 채워 주세요.',
+      filled: '퀴즈가 {{count}}일치 준비돼 있어요.',
+    },
+    gifts: {
+      title: '선물',
+      none: '지금 교환할 수 있는 선물이 없어요.',
+      available: '{{count}}가지를 교환할 수 있어요.',
+    },
+    holidays: {
+      title: '공휴일',
+      none: '다가오는 공휴일이 없어요. 발표된 날짜를 추가해 주세요.',
+      low: '{{date}}까지만 등록돼 있어요. 다음 날짜를 추가해 주세요.',
+      filled: '{{date}}까지 등록돼 있어요.',
+    },
+  },
+};
+
+export const overview = { en, ko };

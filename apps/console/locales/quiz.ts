@@ -1,0 +1,7 @@
+import type { Translation } from './translation';
+
+const en = {};
+
+const ko: Translation<typeof en> = {};
+
+export const quiz = { en, ko };

@@ -1,0 +1,17 @@
+import { issueSession } from '@salpim/api/modules/auth/session.service';
+
+export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
+
+/** Sets the refresh cookie of `user`. The console is signed in from the next `page.goto`. */
+export async function signInToConsole(page, server, user: { id: string }) {
+  const { refreshToken } = await issueSession(server.services, server.db, user.id);
+  await page.context().addCookies([
+    {
+      name: 'salpim_refresh',
+      value: refreshToken,
+      domain: new URL(server.url).hostname,
+      path: '/v1/auth/console',
+      httpOnly: true,
+    },
+  ]);
+}
