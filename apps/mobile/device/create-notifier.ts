@@ -60,15 +60,16 @@ export function createNotifier(backend: NotificationBackend): Notifier {
   // Every notification is set again, because the platform lists an alarm as pending even after a
   // force stop, a change of zone or clock, or an exact-alarm grant has made it wrong.
   const applyPlan = coalesceCalls(async () => {
-    await backend.configurePresentation?.();
+    await backend.registerActions?.();
     const permission = await backend.permissionState();
     const pendingIds = await backend.listPendingIds();
-    const alerts = canNotify(permission) ? planAlerts(reminders, Date.now(), phoneTimeZone) : [];
-    const notifications = alerts.map(toNotification);
+    const notifications = planAlerts(reminders, Date.now(), phoneTimeZone).map(toNotification);
     const keptIds = new Set([TEST_NOTIFICATION_ID, ...notifications.map(({ id }) => id)]);
     const staleIds = pendingIds.filter((id) => !keptIds.has(id));
     await Promise.all(staleIds.map((id) => backend.cancelNotification(id)));
-    await Promise.all(notifications.map((item) => backend.scheduleNotification(item)));
+    const requests = notifications.map((item) => backend.scheduleNotification(item));
+    // Without permission iOS may refuse them, but on Android they ring once it is granted.
+    await (canNotify(permission) ? Promise.all(requests) : Promise.allSettled(requests));
   });
 
   return {

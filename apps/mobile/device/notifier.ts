@@ -68,7 +68,7 @@ export interface NotificationBackend extends Pick<
   'permissionState' | 'requestPermission' | 'openSettings'
 > {
   /** Runs before notifications are scheduled, so that their buttons follow the app's language. */
-  configurePresentation?(): Promise<void>;
+  registerActions?(): Promise<void>;
   listPendingIds(): Promise<string[]>;
   /** Replaces a pending notification with the same id. */
   scheduleNotification(notification: LocalNotification): Promise<void>;

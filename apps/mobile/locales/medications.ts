@@ -154,10 +154,6 @@ const en = {
     deleteTitle: 'Delete {{name}}?',
     deleteMessage:
       'Its history is deleted too, on all your phones. To keep the history, pause it instead.',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'What you entered has not been saved.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   history: {
     title: 'History',
@@ -334,10 +330,6 @@ const ko: Translation<typeof en> = {
     delete: '삭제',
     deleteTitle: '‘{{name}}’ 삭제할까요?',
     deleteMessage: '모든 휴대폰에서 복용 기록도 함께 지워져요. 기록을 남기려면 일시 중지해 주세요.',
-    discardTitle: '저장하지 않고 나갈까요?',
-    discardMessage: '입력한 내용이 아직 저장되지 않았어요.',
-    discard: '나가기',
-    keepEditing: '계속 입력',
   },
   history: {
     title: '복용 기록',

@@ -8,7 +8,7 @@ import { leafletIdSchema } from './leaflets';
 import { createTextSchema, dateSchema, idSchema, type LengthRange } from './schemas';
 import { withMessage } from './validation';
 
-export const MEDICATION_NAME_LENGTH = { min: 1, max: 100 };
+export const MEDICATION_NAME_LENGTH = { min: 1, max: 200 };
 export const DOSE_TEXT_LENGTH = { min: 0, max: 50 };
 export const MEMO_LENGTH = { min: 0, max: 500 };
 export const MAX_TIMES_PER_DAY = 6;
@@ -76,7 +76,7 @@ export const medicationDetailsSchema = z.object({
   product: z
     .object({
       id: leafletIdSchema,
-      ingredients: z.array(createRecordTextSchema({ min: 1, max: 300 })).max(100),
+      ingredients: z.array(createRecordTextSchema({ min: 1, max: 200 })).max(60),
     })
     .nullable(),
   supply: supplySchema.nullable(),
@@ -168,8 +168,8 @@ export const medicationEndpoints = {
     summary: 'Merge changed medicines and dose logs, and read a page of changes after the cursor',
     access: 'member',
     body: syncRequestSchema,
-    // A full batch of the largest valid records is under 4 MB.
-    maxBodyBytes: 4 * 1024 * 1024,
+    // A full batch of the largest valid records is under 2 MB.
+    maxBodyBytes: 2 * 1024 * 1024,
     response: syncResponseSchema,
   }),
 };

@@ -78,17 +78,7 @@ export const expoNotificationBackend: NotificationBackend = {
     await openSettings((await getPermissionState()) === 'inexact' ? 'alarms' : 'notifications');
   },
 
-  async configurePresentation() {
-    // Without a handler, nothing shows while the app is open.
-    Notifications.setNotificationHandler({
-      handleNotification: () =>
-        Promise.resolve({
-          shouldShowBanner: true,
-          shouldShowList: true,
-          shouldPlaySound: true,
-          shouldSetBadge: false,
-        }),
-    });
+  async registerActions() {
     // An action that does not open the app is lost when the app is not running.
     await Notifications.setNotificationCategoryAsync(
       CATEGORY_ID,
@@ -122,6 +112,16 @@ export const expoNotificationBackend: NotificationBackend = {
   dismissDelivered: () => Notifications.dismissAllNotificationsAsync(),
 
   subscribeToResponses(listener) {
+    // Without a handler, nothing shows while the app is open.
+    Notifications.setNotificationHandler({
+      handleNotification: () =>
+        Promise.resolve({
+          shouldShowBanner: true,
+          shouldShowList: true,
+          shouldPlaySound: true,
+          shouldSetBadge: false,
+        }),
+    });
     const handleResponse = (response: Notifications.NotificationResponse) => {
       Notifications.clearLastNotificationResponse();
       // Android leaves a notification in the tray after one of its buttons is pressed.

@@ -86,11 +86,11 @@ function MedicationsOverview(view: MedicationView) {
       onRefresh={refreshMedications}
     >
       <ReminderNotices />
+      <RefillNotice items={items} />
       <DayDoses {...view} date={date} />
       <UnsentNotice />
       <StreakCard {...view} />
       <Section title={t('list.title')}>
-        <RefillNotice items={items} />
         <SharedIngredientNotice items={findSharedIngredients(medications, today)} />
         {items.map((item) => (
           <MedicineCard key={item.medication.id} {...item} today={today} />

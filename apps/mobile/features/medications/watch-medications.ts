@@ -18,7 +18,9 @@ export async function refreshMedications(): Promise<void> {
 }
 
 function watchStore(): () => void {
-  return useMedicationStore.subscribe(({ data }, { data: previous }) => {
+  return useMedicationStore.subscribe(({ data }, { data: previous, status: previousStatus }) => {
+    // The first read is part of the refresh at start.
+    if (previousStatus === 'loading') return;
     const hasChanged = (key: keyof typeof data) => data[key] !== previous[key];
     const haveRecordsChanged = hasChanged('medications') || hasChanged('doseLogs');
     if (haveRecordsChanged || hasChanged('snoozes') || hasChanged('settings'))

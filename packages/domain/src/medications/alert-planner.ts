@@ -4,7 +4,7 @@ import { joinDateTime, toInstant, type TimeZone } from './local-time';
 import type { RefillReminder, Reminder, SnoozeReminder } from './reminders';
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-export const ALERT_BUDGET = 60;
+const ALERT_BUDGET = 60;
 const MAX_SNOOZE_ALERTS = 20;
 const MAX_REFILL_ALERTS = 4;
 

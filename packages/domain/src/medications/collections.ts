@@ -28,5 +28,6 @@ export function toCanonicalJson(value: unknown): string {
 }
 
 export function isDeepEqual(first: unknown, second: unknown): boolean {
+  if (first === undefined || second === undefined) return first === second;
   return toCanonicalJson(first) === toCanonicalJson(second);
 }

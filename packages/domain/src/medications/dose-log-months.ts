@@ -84,12 +84,12 @@ export function removeMedicationLogs(months: DoseLogMonths, medicationId: string
   return result;
 }
 
-/** Yields unsent logs, oldest month first. */
+/** Yields each medicine's unsent logs oldest first, so that the server sees streaks in order. */
 export function* iterateUnsentLogs(months: DoseLogMonths): Generator<DoseLog> {
   for (const month of Object.keys(months).sort()) {
     for (const [medicationId, days] of Object.entries(months[month] ?? {})) {
-      for (const [day, dayText] of Object.entries(days)) {
-        if (!dayText.includes(UNSENT_FLAG)) continue;
+      const unsentDays = Object.keys(days).filter((day) => days[day]?.includes(UNSENT_FLAG));
+      for (const day of unsentDays.sort()) {
         for (const { isUnsent, ...log } of readDayLogs(months, medicationId, `${month}-${day}`)) {
           if (isUnsent) yield log;
         }

@@ -4,7 +4,7 @@ import type { ClockTime, LocalDateTime } from './local-time';
 
 export const MEDICATION_KINDS = ['medicine', 'functional_food'] as const;
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-export const MAX_REVISION_COUNT = 300;
+export const MAX_REVISION_COUNT = 100;
 
 export interface Recurrence {
   daysOfWeek: number[];

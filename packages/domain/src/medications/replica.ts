@@ -17,7 +17,7 @@ import {
 } from './medication';
 import type { SchedulerContext } from './scheduler';
 
-export const SYNC_BATCH_SIZE = { medications: 10, doseLogs: 500 };
+export const SYNC_BATCH_SIZE = { medications: 10, doseLogs: 200 };
 
 export interface StoredMedication {
   record: MedicationRecord;

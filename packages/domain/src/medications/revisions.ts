@@ -1,6 +1,9 @@
-import { addDaysToDate, type IsoDate } from '../korea-time';
-import { joinDateTime, type ClockTime, type LocalDateTime } from './local-time';
+import { DAY_MS, type IsoDate } from '../korea-time';
+import { joinDateTime, parseAsUtc, type ClockTime, type LocalDateTime } from './local-time';
 import type { Revision } from './medication';
+
+/** Bounds the work for one day, which is quadratic in its revisions. */
+const RECENT_REVISION_COUNT = 20;
 
 interface TimeMove {
   newTime: ClockTime;
@@ -12,28 +15,37 @@ interface TimeMove {
  * replaced, and one dated further ahead than a change of zone explains applies from today.
  */
 function correctStartTimes(revisions: Revision[], today: IsoDate): Revision[] {
+  const todayEnd = joinDateTime(today, '23:59');
   let latestStart = '';
   return revisions.map((revision) => {
-    const startDate = revision.effectiveAfter.slice(0, 10);
-    if (startDate > today && startDate > addDaysToDate(today, 1)) {
-      return { ...revision, effectiveAfter: joinDateTime(addDaysToDate(today, -1), '23:59') };
+    const { effectiveAfter } = revision;
+    if (effectiveAfter > todayEnd && parseAsUtc(effectiveAfter) - parseAsUtc(todayEnd) > DAY_MS) {
+      return { ...revision, effectiveAfter: joinDateTime(today, '00:00') };
     }
-    if (revision.effectiveAfter < latestStart) return { ...revision, effectiveAfter: latestStart };
-    latestStart = revision.effectiveAfter;
+    if (effectiveAfter < latestStart) return { ...revision, effectiveAfter: latestStart };
+    latestStart = effectiveAfter;
     return revision;
   });
 }
 
-/** Lists the revisions that had started by the end of `date`, in edit order. */
+/** Lists the revision that `date` began with and the latest ones by its end, in edit order. */
 export function listRevisionsThrough(
   revisions: Revision[],
   date: IsoDate,
   today: IsoDate,
 ): Revision[] {
   const dayEnd = joinDateTime(date, '23:59');
-  return correctStartTimes(revisions, today).filter(
+  const started = correctStartTimes(revisions, today).filter(
     ({ effectiveAfter }) => effectiveAfter <= dayEnd,
   );
+  const firstIndex = findDayStartIndex(started, date);
+  return started.filter(
+    (_, index) => index === firstIndex || index >= started.length - RECENT_REVISION_COUNT,
+  );
+}
+
+export function findDayStartIndex(revisions: Revision[], date: IsoDate): number {
+  return Math.max(findRevisionIndex(revisions, joinDateTime(date, '00:00')), 0);
 }
 
 /** Returns the index of the revision in force at `dateTime`, or -1 before the first. */

@@ -10,7 +10,12 @@ import {
   type LocalDateTime,
 } from './local-time';
 import { getSchedule, occursOn, type Medication, type Revision } from './medication';
-import { findRevisionIndex, listRevisionsThrough, listTimeMoves } from './revisions';
+import {
+  findDayStartIndex,
+  findRevisionIndex,
+  listRevisionsThrough,
+  listTimeMoves,
+} from './revisions';
 
 export type DoseStatus = LoggedStatus | 'upcoming' | 'due' | 'missed';
 
@@ -66,7 +71,7 @@ function listMedicationDoses(
   { getLogs, clock }: SchedulerContext,
 ): Dose[] {
   const revisions = listRevisionsThrough(medication.revisions, date, clock.today);
-  const firstIndex = Math.max(findRevisionIndex(revisions, joinDateTime(date, '00:00')), 0);
+  const firstIndex = findDayStartIndex(revisions, date);
   const logs = getLogs(medication.id, date);
   const times = new Set([
     ...revisions.slice(firstIndex).flatMap(({ schedule }) => schedule.times),

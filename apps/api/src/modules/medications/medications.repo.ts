@@ -1,5 +1,5 @@
 import type { DoseId } from '@salpim/domain/medications/dose-log';
-import { and, between, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, between, count, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client';
 import { getOnlyRow } from '../../db/rows';
 import { doseLogs, medications, medicationSyncStates } from '../../db/schema/medications';
@@ -48,19 +48,27 @@ export async function upsertMedicationRows(tx: Executor, rows: MedicationRow[]) 
     });
 }
 
+/** Returns the stored logs among `ids`, and how many logs each of their dates has in all. */
 export async function findDoseLogs(tx: Executor, userId: string, ids: DoseId[]) {
-  if (ids.length === 0) return [];
+  if (ids.length === 0) return { logs: [], dayCounts: [] };
+  const dates = ids.map((id) => id.date);
+  const isOnListedDate = and(
+    eq(doseLogs.userId, userId),
+    inArray(doseLogs.date, [...new Set(dates)]),
+  );
   const isListed = sql`(${doseLogs.date}, ${doseLogs.medicationId}, ${doseLogs.time}) in (
     select * from unnest(
-      ${sql.param(ids.map((id) => id.date))}::date[],
+      ${sql.param(dates)}::date[],
       ${sql.param(ids.map((id) => id.medicationId))}::uuid[],
       ${sql.param(ids.map((id) => id.time))}::text[]))`;
-  // The dates bound the index scan, since the planner expects few rows for one user.
-  const dates = [...new Set(ids.map((id) => id.date))];
-  return tx
-    .select(DOSE_LOG_COLUMNS)
-    .from(doseLogs)
-    .where(and(eq(doseLogs.userId, userId), inArray(doseLogs.date, dates), isListed));
+  return {
+    logs: await tx.select(DOSE_LOG_COLUMNS).from(doseLogs).where(and(isOnListedDate, isListed)),
+    dayCounts: await tx
+      .select({ date: doseLogs.date, logCount: count() })
+      .from(doseLogs)
+      .where(isOnListedDate)
+      .groupBy(doseLogs.date),
+  };
 }
 
 export function listDoseLogsBetween(
@@ -94,9 +102,12 @@ export function listDoseLogsAfter(db: Executor, userId: string, version: number,
 
 export async function upsertDoseLogs(tx: Executor, rows: DoseLogRow[]) {
   if (rows.length === 0) return;
+  // One JSON parameter is faster to build than six parameters for each row.
+  const selectRows = sql`select * from jsonb_to_recordset(${JSON.stringify(rows)}) as logs (
+    "userId" uuid, "medicationId" uuid, date date, time text, marks jsonb, version bigint)`;
   await tx
     .insert(doseLogs)
-    .values(rows)
+    .select(selectRows)
     .onConflictDoUpdate({
       target: [doseLogs.userId, doseLogs.date, doseLogs.medicationId, doseLogs.time],
       set: { marks: sql`excluded.marks`, version: sql`excluded.version` },

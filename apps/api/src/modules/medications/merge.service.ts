@@ -20,12 +20,15 @@ import {
 
 /** Includes tombstones. */
 const MAX_RECORD_COUNT = 5000;
+const MAX_LOGS_PER_DAY = 300;
 
 export interface SyncContext {
   tx: Executor;
   userId: string;
   now: number;
   zone: TimeZone;
+  /** The request's batch of logs is full, so the phone has more to send. */
+  hasMoreLogs: boolean;
   allocateVersion: () => number;
 }
 
@@ -81,12 +84,13 @@ export async function storeDoseLogs(
   const liveIds = new Set(
     medicationRows.filter((row) => isMedication(row.record)).map((row) => row.id),
   );
-  const storedLogs = await findDoseLogs(
+  const { logs: storedLogs, dayCounts } = await findDoseLogs(
     tx,
     userId,
     batch.filter((log) => log !== null),
   );
   const marksByKey = new Map(storedLogs.map((log) => [getDoseKey(log), log.marks]));
+  const countsByDate = new Map(dayCounts.map(({ date, logCount }) => [date, logCount]));
   const changedLogs = new Map<string, DoseLog>();
 
   const results = batch.map((incoming): RecordResult => {
@@ -96,6 +100,11 @@ export async function storeDoseLogs(
     if (isFutureLog(incoming, now, zone)) return 'future_dose';
 
     const key = getDoseKey(incoming);
+    if (!marksByKey.has(key)) {
+      const logCount = countsByDate.get(incoming.date) ?? 0;
+      if (logCount >= MAX_LOGS_PER_DAY) return 'limit_reached';
+      countsByDate.set(incoming.date, logCount + 1);
+    }
     const marks = mergeMarks(marksByKey.get(key) ?? [], incoming.marks);
     if (!isDeepEqual(marks, marksByKey.get(key))) changedLogs.set(key, { ...incoming, marks });
     marksByKey.set(key, marks);

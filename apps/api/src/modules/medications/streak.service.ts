@@ -14,7 +14,7 @@ import { listDoseLogsBetween, type MedicationRow, type SyncStateRow } from './me
 import type { SyncContext } from './merge.service';
 
 /** A break stays open this long, because another phone may hold the missing logs offline. */
-const BREAK_SETTLES_AFTER_DAYS = 30;
+const BREAK_SETTLES_AFTER_DAYS = 14;
 const MAX_WINDOW_DAYS = 366;
 
 type StreakDates = Pick<SyncStateRow, 'streakSettledDate' | 'lastAwardDate'>;
@@ -90,7 +90,7 @@ export async function awardStreaks(
   const streakSettledDate = getLatestDate([
     previous.streakSettledDate,
     lastAwardDate,
-    ...breakDates.filter((date) => date < settlementDate),
+    ...breakDates.filter((date) => date < settlementDate && !context.hasMoreLogs),
     // Deleting a medicine must not repair a streak that it broke.
     ...evaluateRows(deletedRows).breakDates,
   ]);

@@ -1,5 +1,6 @@
 import { commonErrors } from '@salpim/contract/errors';
 import type { SyncCursor, SyncRequest, SyncResponse } from '@salpim/contract/medications';
+import { SYNC_BATCH_SIZE } from '@salpim/domain/medications/replica';
 import { HttpError } from '../../common/http-error';
 import type { Services } from '../../common/services';
 import {
@@ -12,7 +13,7 @@ import {
 import { storeDoseLogs, storeMedications, type SyncContext } from './merge.service';
 import { awardStreaks } from './streak.service';
 
-const PAGE_SIZE = { medications: 50, doseLogs: 1000 };
+const PAGE_SIZE = { medications: 50, doseLogs: 500 };
 
 async function readChangePage(
   { tx, userId }: SyncContext,
@@ -54,6 +55,7 @@ export function syncMedications(
       userId,
       now: clock.now().getTime(),
       zone: () => request.utcOffsetMinutes,
+      hasMoreLogs: request.doseLogs.length === SYNC_BATCH_SIZE.doseLogs,
       allocateVersion: () => ++version,
     };
 

@@ -1,6 +1,7 @@
 import { toLocalDateTime } from '@salpim/domain/medications/local-time';
-import { isLogged, isPending, type Dose } from '@salpim/domain/medications/scheduler';
+import { isLogged, type Dose } from '@salpim/domain/medications/scheduler';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/ui/Icon';
 import { IconTile } from '../../../components/ui/IconTile';
 import { Text } from '../../../components/ui/Text';
 import { phoneTimeZone } from '../../../lib/time-zone';
@@ -14,14 +15,21 @@ import { DoseButton } from './DoseButton';
 
 function DoseActions({ dose, subject }: { dose: Dose; subject: string }) {
   const takeDose = () => takeWithHaptics([dose]);
+  // The icon replaces Take, so that a double tap does not land on Undo.
   if (isLogged(dose)) {
+    const { icon, tone } = STATUS_APPEARANCE[dose.status];
     return (
-      <DoseButton
-        action="undo"
-        subject={subject}
-        variant="outline"
-        onPress={() => undoDoses([dose])}
-      />
+      <>
+        <DoseButton
+          action="undo"
+          subject={subject}
+          variant="plain"
+          onPress={() => undoDoses([dose])}
+        />
+        <View style={styles.statusIcon}>
+          <Icon name={icon} size={36} color={tone} />
+        </View>
+      </>
     );
   }
   if (dose.status === 'missed') {
@@ -44,7 +52,7 @@ export function DoseRow({ dose, canLog }: { dose: Dose; canLog: boolean }) {
   const { t, formatTime } = useMedicationText();
   const { medication, status, loggedAt } = dose;
   const subject = `${medication.name}, ${formatTime(dose.time)}`;
-  const tile = isPending(dose) ? KIND_APPEARANCE[medication.kind] : STATUS_APPEARANCE[status];
+  const tile = status === 'missed' ? STATUS_APPEARANCE.missed : KIND_APPEARANCE[medication.kind];
   const statusName = t(`statuses.${status}`);
   const takenTime =
     status === 'taken' &&
@@ -70,4 +78,7 @@ export function DoseRow({ dose, canLog }: { dose: Dose; canLog: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.md },
+  statusIcon: { width: 56, alignItems: 'center' },
+});

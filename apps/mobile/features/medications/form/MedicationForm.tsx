@@ -49,6 +49,8 @@ export function MedicationForm({ editedId }: { editedId?: string }) {
   const leaveForm = useLeaveForm(formState.isDirty);
 
   const saveValues = async (values: FormOutput) => {
+    // Saving untouched values would override an edit that arrived from another phone meanwhile.
+    if (medication && !formState.isDirty) return leaveForm();
     if (!medication && medications.length >= MAX_MEDICATION_COUNT) {
       return showToast(t('form.limitReached', { max: MAX_MEDICATION_COUNT }));
     }

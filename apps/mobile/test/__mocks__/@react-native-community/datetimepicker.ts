@@ -1,0 +1,6 @@
+export const DateTimePickerAndroid = { open: jest.fn() };
+
+/** Tests read its props. */
+export default function DateTimePicker() {
+  return null;
+}
