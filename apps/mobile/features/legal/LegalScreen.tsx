@@ -1,3 +1,5 @@
+import { PRIVACY_NOTICE } from '@salpim/domain/legal/privacy';
+import { TERMS } from '@salpim/domain/legal/terms';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/ui/Card';
@@ -10,8 +12,6 @@ import { formatDate } from '../../lib/format';
 import { useLanguage } from '../../lib/i18n';
 import { useServiceInfo } from '../account/queries';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { PRIVACY_NOTICE } from './privacy';
-import { TERMS } from './terms';
 
 const DOCUMENTS = { terms: TERMS, privacy: PRIVACY_NOTICE };
 
