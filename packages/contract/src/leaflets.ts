@@ -23,7 +23,7 @@ const productSchema = z.object({
   id: leafletIdSchema,
   name: z.string(),
   company: z.string(),
-  /** Active ingredients as published. Two products share one only when the strings are equal. */
+  /** Active substances, each in one spelling. Products share one only when the strings are equal. */
   ingredients: z.array(z.string()),
 });
 export type Product = z.infer<typeof productSchema>;

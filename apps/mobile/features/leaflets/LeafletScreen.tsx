@@ -51,7 +51,7 @@ function LeafletContent({ leaflet }: { leaflet: Leaflet }) {
           {t('advice')}
         </Text>
         <Button
-          variant="secondary"
+          variant="outline"
           icon="location"
           label={t('findPharmacy')}
           onPress={() => openFind({ kind: 'pharmacy' })}

@@ -52,10 +52,13 @@ export const REFUSALS = {
     en: 'The file is cut off, damaged or not an xlsx workbook. Unpack a zip archive first.',
   },
   unknownLayout: {
-    ko: '아는 머리글이 없어요. 병원·약국, 진료 시간, 검진 기관, 역, 의약품 자료를 CSV나 xlsx로 올려 주세요.',
-    en: 'No known header row was found. Expected places, hours, screening centres, stations or leaflets, as CSV or xlsx.',
+    ko: '아는 머리글이 없어요. 병원·약국, 진료 시간, 검진 기관, 역, 의약품 자료를 CSV나 xlsx로 올려 주세요. 머리글이 맞다면 UTF-8로 다시 저장해 주세요.',
+    en: 'No known header row was found. Expected places, hours, screening centres, stations or leaflets, as CSV or xlsx. If the header is right, save the file as UTF-8.',
   },
-  noUsableRows: { ko: '쓸 수 있는 행이 없어요.', en: 'The file has no usable rows.' },
+  noUsableRows: (columns: string) => ({
+    ko: `쓸 수 있는 행이 없어요. ${columns} 값이 필요해요.`,
+    en: `The file has no usable rows. A row needs a value in ${columns}.`,
+  }),
   noUsableCoordinates: {
     ko: '국내 좌표가 있는 행이 없어요. X는 경도, Y는 위도여야 해요.',
     en: 'No row has coordinates in Korea. X must be the longitude and Y the latitude.',

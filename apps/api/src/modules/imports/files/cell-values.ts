@@ -11,14 +11,15 @@ const NAME_DATE_PATTERN =
 
 /** Reads a non-negative integer, also as a spreadsheet formats it: "1,830" or "900.0". */
 export function parseInteger(text: string): number | undefined {
-  const digits = INTEGER_PATTERN.exec(text)?.[1];
+  const digits = INTEGER_PATTERN.exec(text.normalize('NFKC'))?.[1];
   return digits === undefined ? undefined : Number(digits.replace(/\D/g, ''));
 }
 
 /** Returns undefined unless the point is within Korea's bounding box. */
 export function parseCoordinates(latText: string, lngText: string): Coordinates | undefined {
   // Seven decimals are about 1 cm, and survive a spreadsheet's rounding to 15 digits.
-  const parseDegrees = (text: string) => Number(Number(text.replace(',', '.')).toFixed(7));
+  const parseDegrees = (text: string) =>
+    Number(Number(text.normalize('NFKC').replace(',', '.')).toFixed(7));
   const lat = parseDegrees(latText);
   const lng = parseDegrees(lngText);
   return lat >= 33 && lat <= 39 && lng >= 124 && lng <= 132 ? { lat, lng } : undefined;

@@ -39,6 +39,7 @@ test.each([
   ['a repeated header', csv + formatCsv(rows.slice(0, 1))],
   ['no final line break', csv.trimEnd()],
   ['other header case and spacing', csv.replace('좌표(X)', ' 좌표 (x) ')],
+  ['full-width digits', csv.replace('126.64', '１２６.６４')],
   ['decomposed Hangul', csv.normalize('NFD')],
   [
     'reversed columns',

@@ -128,8 +128,11 @@ export function createTable(
       if (emptyColumn) addNote('incomplete_row', `#${row.number} ${emptyColumn.name}`);
       return !emptyColumn;
     });
-    if (completeRows.length === 0) throw new ImportError(REFUSALS.noUsableRows, name);
-    return completeRows;
+    if (completeRows.length > 0) return completeRows;
+    throw new ImportError(
+      REFUSALS.noUsableRows(columns.map((column) => column.name).join(', ')),
+      name,
+    );
   }
 
   /** Keeps the first record for each key, and notes the others. */

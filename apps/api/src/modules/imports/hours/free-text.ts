@@ -51,7 +51,7 @@ export type ClosureNote =
   | { kind: 'openBetween'; range: MinuteRange };
 
 const FILLER_PATTERN =
-  /매주|(법정)?공휴일은?|일요일은?|전부|전체|전일|종일|모두|항상|정기|외래(진료)?|[입합]니다|\.$/g;
+  /매주|(법정)?공휴일은?|일요일은?|전부|전체|전일|종일|모두|항상|정기|외래(진료)?만?|[입합]니다|\.$/g;
 const CLOSED_PATTERN =
   /^[,/및]*(휴진+|휴무|휴뮤|휴원|휴업|휴일|진료없음|진료안함)(일|함)?($|[(,./])/;
 const EXCEPTION_PATTERN = /\d|단|제외|진료|근무|[째격]|설|추석|명절|일부/;

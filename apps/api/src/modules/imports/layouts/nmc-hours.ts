@@ -13,6 +13,9 @@ import { ImportError, REFUSALS } from '../import-error';
 
 const FILLED_DOWN_THRESHOLDS = { rowCount: 20, sundayShare: 0.9, repeatShare: 0.5 };
 
+// Excel saves "2023-05-20 17:42:24.0" to CSV as "42:24.0".
+const DATELESS_TIMESTAMP_PATTERN = /^\d\d:\d\d[.,]\d$/;
+
 function requireDayColumns(table: Table, dayName: string) {
   return {
     open: table.requireColumn(`진료시간(${dayName})S`),
@@ -73,11 +76,16 @@ export function parseNmcHours(table: Table) {
     };
   }
 
+  function readDate(row: Row): string {
+    return DATELESS_TIMESTAMP_PATTERN.test(dateColumn.readText(row))
+      ? ''
+      : (dateColumn.readDate(row) ?? '');
+  }
+
   const records = rows.flatMap((row) => {
     const name = nameColumn.readText(row);
     const coordinates = parseCoordinates(latColumn.readText(row), lngColumn.readText(row));
-    if (coordinates)
-      return { name, coordinates, hours: readHours(row), date: dateColumn.readDate(row) ?? '' };
+    if (coordinates) return { name, coordinates, hours: readHours(row), date: readDate(row) };
     table.addNote('no_coordinates', name);
     return [];
   });

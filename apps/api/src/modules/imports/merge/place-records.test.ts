@@ -54,6 +54,11 @@ describe('hours', () => {
     ]);
   });
 
+  test('a file whose timestamps lost their dates in Excel is dated by its name', async () => {
+    await importFiles(server, { 'hours_20250601.csv': [createNmcRow(0, { 작업일시: '42:24.0' })] });
+    expect(await listRecords(facilityHours)).toMatchObject([{ sourceDate: '2025-06-01' }]);
+  });
+
   test('a namesake more than 100 m away is unmatched', async () => {
     const summary = await importFiles(server, {
       'hours.csv': [createNmcRow(0, { 병원위도: 37.401 })],
