@@ -1,4 +1,5 @@
 import { SPECIALTIES } from '@salpim/domain/specialties';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -43,6 +44,10 @@ export const answers = pgTable(
     index().on(table.hospitalId, table.createdAt, table.id),
     index().on(table.needsEvidence, table.createdAt, table.id),
     index().on(table.specialty, table.needsEvidence, table.createdAt, table.id),
+    // Lets a search of the editor queue go from matching questions to answers in the index alone.
+    index('answers_queue_search_index')
+      .on(table.questionId, table.needsEvidence, table.createdAt, table.id)
+      .where(sql`hidden_at is null`),
   ],
 );
 
