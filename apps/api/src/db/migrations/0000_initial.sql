@@ -460,6 +460,7 @@ CREATE INDEX "answers_doctor_id_created_at_id_index" ON "answers" USING btree ("
 CREATE INDEX "answers_hospital_id_created_at_id_index" ON "answers" USING btree ("hospital_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "answers_needs_evidence_created_at_id_index" ON "answers" USING btree ("needs_evidence","created_at","id");--> statement-breakpoint
 CREATE INDEX "answers_specialty_needs_evidence_created_at_id_index" ON "answers" USING btree ("specialty","needs_evidence","created_at","id");--> statement-breakpoint
+CREATE INDEX "answers_queue_search_index" ON "answers" USING btree ("question_id","needs_evidence","created_at","id") WHERE hidden_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "evidence_notes_answer_id_index" ON "evidence_notes" USING btree ("answer_id");--> statement-breakpoint
 CREATE INDEX "evidence_notes_editor_id_index" ON "evidence_notes" USING btree ("editor_id");--> statement-breakpoint
 CREATE INDEX "helpful_marks_user_id_index" ON "helpful_marks" USING btree ("user_id");--> statement-breakpoint
