@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openURL } from 'expo-linking';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { useVideoPlayer } from 'expo-video';
@@ -63,7 +64,10 @@ async function startVideo(source) {
   fireEvent.press(await screen.findByRole('button', { name: 'Play video' }));
 }
 
-beforeEach(() => openURL.mockClear());
+beforeEach(async () => {
+  openURL.mockClear();
+  await AsyncStorage.clear();
+});
 
 test('an article shows its date and references', async () => {
   await renderArticle({});
