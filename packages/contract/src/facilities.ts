@@ -34,7 +34,6 @@ const facilitySummarySchema = z.object({
   specialists: z.array(specialtySchema).optional(),
   sundayOpen: z.boolean().optional(),
   hasEmergencyRoom: z.boolean().optional(),
-  emergencyPhone: z.string().nullish(),
   isSample: z.boolean().optional(),
 });
 export type FacilitySummary = z.output<typeof facilitySummarySchema>;

@@ -35,6 +35,12 @@ export function getRequestLanguage(context: Context): Language {
   return languages.find((language) => language === 'ko' || language === 'en') ?? 'ko';
 }
 
+/** Level 1 is the cheapest. Longer bodies need more for 200 search results to stay under 15 KB. */
+function getCompressionLevel(contentLength: number): number {
+  if (contentLength < 64_000) return 1;
+  return contentLength < 78_000 ? 6 : 9;
+}
+
 function serializeBody(body: unknown) {
   return body instanceof SerializedJson ? body.content : JSON.stringify(body);
 }
@@ -54,6 +60,6 @@ export async function createCompressedJsonResponse(
     content.length >= MIN_COMPRESSED_LENGTH &&
     listAccepted(context, 'Accept-Encoding').includes('gzip');
   if (!shouldCompress) return context.newResponse(content, status, JSON_HEADERS);
-  const compressed = await gzipAsync(content, { level: 1 });
+  const compressed = await gzipAsync(content, { level: getCompressionLevel(content.length) });
   return context.newResponse(compressed, status, { ...JSON_HEADERS, 'Content-Encoding': 'gzip' });
 }

@@ -9,6 +9,7 @@ import {
   boolean,
   date,
   doublePrecision,
+  index,
   integer,
   jsonb,
   pgTable,
@@ -49,7 +50,10 @@ export const facilities = pgTable(
     closedAt: instantColumn(),
     updatedAt: instantColumn().notNull(),
   },
-  (table) => [uniqueIndex().on(table.source, table.sourceKey)],
+  (table) => [
+    uniqueIndex().on(table.source, table.sourceKey),
+    index().on(table.source, table.kind, table.sourceDate),
+  ],
 );
 
 const facilityIdColumn = () =>

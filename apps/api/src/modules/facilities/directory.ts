@@ -9,21 +9,24 @@ import type { IndexEntry } from './search-index/index-entry';
 import { matchesName, parseNamePattern } from './search-index/name-index';
 
 /** A general or advanced hospital in the national directory. */
-export interface DirectoryEntry {
+export interface DirectoryEntry extends Pick<IndexEntry, 'nameKeys' | 'tags'> {
   hospital: GeneralHospital;
-  indexEntry: IndexEntry;
   /** Searchable text other than the Korean name. */
   searchKeys: string[];
 }
 
-export function createDirectoryEntry(indexEntry: IndexEntry, facility: Facility): DirectoryEntry {
+export function createDirectoryEntry(
+  { nameKeys, tags }: IndexEntry,
+  facility: Facility,
+): DirectoryEntry {
   const { name, address, bedCount, departments } = facility;
   const { region, district } = parseAddress(address);
   const regionNames = region ? Object.values(REGION_NAMES[region]) : [];
   const romanizedNames = [romanize(name), romanize(district ?? '')];
   return {
     hospital: { ...toFacilitySummary(facility), region, bedCount, departments },
-    indexEntry,
+    nameKeys,
+    tags,
     searchKeys: [address, ...departments, ...regionNames, ...romanizedNames].map(toSearchKey),
   };
 }
@@ -46,10 +49,10 @@ function searchDirectory(directory: DirectoryEntry[], terms: TermDictionary, tex
   const specialty = terms.findSpecialty(text);
   return directory
     .filter(
-      ({ indexEntry, searchKeys }) =>
-        matchesName(indexEntry.nameKeys, pattern) ||
+      ({ nameKeys, tags, searchKeys }) =>
+        matchesName(nameKeys, pattern) ||
         searchKeys.some((key) => key.includes(pattern.key)) ||
-        (specialty && indexEntry.tags.has(`specialty:${specialty}`)),
+        (specialty && tags.has(`specialty:${specialty}`)),
     )
     .map((entry) => entry.hospital);
 }

@@ -39,14 +39,12 @@ test("each day's hours come from the newest source that lists the day", async ()
 
 test('screenings from every source are combined', async () => {
   const { id } = await createFacility(server, { screenings: ['lung'] });
-  await server.db
-    .insert(facilityScreenings)
-    .values({
-      facilityId: Number(id),
-      source: 'nhis',
-      sourceDate: '2026-04-01',
-      screenings: ['liver', 'lung'],
-    });
+  await server.db.insert(facilityScreenings).values({
+    facilityId: Number(id),
+    source: 'nhis',
+    sourceDate: '2026-04-01',
+    screenings: ['liver', 'lung'],
+  });
 
   expect((await getDetail(id)).screenings).toEqual(['liver', 'lung']);
 });

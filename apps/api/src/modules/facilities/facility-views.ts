@@ -62,17 +62,16 @@ export function toFacility(record: FacilityRecord): Facility {
 /** Fields that repeat between neighbouring results are adjacent, which compresses better. */
 export function toFacilitySummary(facility: Facility): FacilitySummary {
   return {
-    kind: facility.kind,
-    category: facility.category,
     id: facility.id,
     lat: facility.lat,
     lng: facility.lng,
     address: facility.address,
     phone: facility.phone,
     name: facility.name,
+    kind: facility.kind,
+    category: facility.category,
     specialists: facility.specialists.length > 0 ? facility.specialists : undefined,
     hasEmergencyRoom: facility.hasEmergencyRoom || undefined,
-    emergencyPhone: (facility.hasEmergencyRoom && facility.emergencyPhone) || undefined,
     isSample: facility.isSample || undefined,
     sundayOpen: facility.sundayOpen || undefined,
     encodedSchedule: facility.encodedSchedule,

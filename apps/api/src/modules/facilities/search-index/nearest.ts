@@ -3,7 +3,6 @@ import { getBoundingBox, type BoundingBox } from '@salpim/domain/distance';
 import type { Coordinates } from '@salpim/domain/facility';
 import type { HoursFilter } from '../hours-filter';
 import { toDistanceM, toSquaredChord, toUnitVector } from './chord';
-import type { FacilityTable } from './facility-table';
 import type { QueryPlan } from './query-plan';
 
 interface NearestQuery {
