@@ -472,6 +472,7 @@ CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree (
 CREATE INDEX "session_tokens_user_id_index" ON "session_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "session_tokens_issued_at_index" ON "session_tokens" USING btree ("issued_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "facilities_source_source_key_index" ON "facilities" USING btree ("source","source_key");--> statement-breakpoint
+CREATE INDEX "facilities_source_kind_source_date_index" ON "facilities" USING btree ("source","kind","source_date");--> statement-breakpoint
 CREATE UNIQUE INDEX "gift_orders_user_id_gift_id_idempotency_key_index" ON "gift_orders" USING btree ("user_id","gift_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "gift_orders_user_id_created_at_id_index" ON "gift_orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "gift_orders_status_created_at_id_index" ON "gift_orders" USING btree ("status","created_at","id");--> statement-breakpoint
