@@ -7,6 +7,7 @@ import { Divider } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { QueryFallback } from '../../components/ui/QueryView';
 import { useRefreshControl } from '../../components/ui/use-refresh-control';
+import { isOfflineError } from '../../lib/errors';
 import { SPACING } from '../../lib/tokens';
 import { useNow } from '../../lib/use-now';
 import { FacilityRow } from '../facilities/FacilityRow';
@@ -28,7 +29,7 @@ function ResultListFooter({ results }: { results: FindResults }) {
       data.isTruncated && <Notice message={t('results.truncated', { max: data.items.length })} />
     );
 
-  const lastSearch = error && getLastViewedSearch(now);
+  const lastSearch = isOfflineError(error) && getLastViewedSearch(now);
   return (
     <>
       {lastSearch && (

@@ -1,4 +1,4 @@
-import type { FacilityMapProps, MapRegion } from '@salpim/mobile/device/map';
+import type { FacilityMapProps } from '@salpim/mobile/device/map';
 import { usePalette } from '@salpim/mobile/lib/theme';
 import { circle, type Map as LeafletMap } from 'leaflet';
 import { useEffect, useEffectEvent, useState } from 'react';

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openURL } from 'expo-linking';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
@@ -22,6 +23,7 @@ async function renderDetail(overrides = {}) {
 beforeEach(async () => {
   jest.clearAllMocks();
   await clearFacilityData();
+  await AsyncStorage.clear();
 });
 
 test('the phone number dials', async () => {

@@ -14,7 +14,7 @@ import { useMarkers } from './use-markers';
 
 // A map fits a region only approximately, and must not come to rest below the expansion zoom.
 const EXPANSION_ZOOM_MARGIN = 0.5;
-const SELECTION_OFFSET_RATIO = 0.15;
+const SELECTION_OFFSET_RATIO = 0.2;
 
 function fallBackToList(): void {
   useFindStore.setState({ view: 'list' });
