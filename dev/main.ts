@@ -11,6 +11,8 @@ import { ensureDatabase, getDatabaseUrl } from '@salpim/api/db/provision';
 import { parseSettings } from '@salpim/api/env';
 import { startHttpServer } from '@salpim/api/http/server';
 import { startJobs } from '@salpim/api/jobs/start-jobs';
+import { Hono } from 'hono';
+import { createConsoleBuilder } from './console-builder';
 import { createDevApp } from './dev-app';
 import { startMailCatcher } from './mail/mail-catcher';
 import { seedSampleData } from './seed/seed';
@@ -33,7 +35,7 @@ function printAddresses(): void {
     ({ label, email }) => `  ${label.padEnd(26)}${email}`,
   );
   console.log(`
-Salpim is running. The preview's first load takes about a minute.
+Salpim is running. The preview and the console take about a minute to build.
 
   Phone preview   http://localhost:${PREVIEW_PORT}
   Staff console   http://localhost:${PORT}/console/
@@ -65,12 +67,18 @@ async function runDevServers(): Promise<void> {
   await seedSampleData(app.services);
   await app.start();
   const jobs = await startJobs(app.services);
-  const server = await startHttpServer(createDevApp(app, mail).fetch, settings.PORT, HOST);
+  const consoleBuilder = createConsoleBuilder();
+  const devApp = new Hono()
+    .use('/console/*', consoleBuilder.requireBuild)
+    .route('/', createDevApp(app, mail));
+  const server = await startHttpServer(devApp.fetch, settings.PORT, HOST);
+  consoleBuilder.startBuild();
   const preview = startPreview();
   printAddresses();
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM'), once(preview, 'exit')]);
   preview.kill();
+  consoleBuilder.stop();
   await server.close(500);
   await Promise.all([jobs.stop(), app.stop(), mail.stop()]);
   await db.$client.end();

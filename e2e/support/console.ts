@@ -1,4 +1,5 @@
 import { issueSession } from '@salpim/api/modules/auth/session.service';
+import { submitMailedCode } from './sign-in';
 
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
@@ -14,4 +15,14 @@ export async function signInToConsole(page, server, user: { id: string }) {
       httpOnly: true,
     },
   ]);
+}
+
+/** Completes the e-mail and code steps of the console's sign-in page. */
+export async function submitConsoleCode(page, server, email: string) {
+  await submitMailedCode(page, server, email);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
+
+export function getMenuLink(page, name: string) {
+  return page.getByRole('navigation', { name: 'Menu' }).getByRole('link', { name });
 }

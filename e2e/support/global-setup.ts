@@ -10,10 +10,19 @@ export function exportPreview() {
   });
 }
 
+function buildForProduction() {
+  execSync('npm run build -- --output-logs errors-only', {
+    cwd: new URL('../..', import.meta.url),
+    stdio: ['ignore', process.stderr, 'inherit'],
+  });
+}
+
 export default async function prepareBrowserTests() {
   // Fails before the slow export when PostgreSQL cannot be reached.
   const database = await createTestDatabase({ migrate: false });
   await database.drop();
 
-  if (!process.env.PREVIEW_URL) exportPreview();
+  if (process.env.PREVIEW_URL) return;
+  exportPreview();
+  buildForProduction();
 }

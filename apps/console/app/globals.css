@@ -20,7 +20,9 @@
   --color-rose: #b3163c;
   --color-rose-tint: #ffe6ea;
 
-  --font-sans: system-ui, 'Apple SD Gothic Neo', 'Malgun Gothic', 'Noto Sans CJK KR', sans-serif;
+  --font-sans:
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, 'Apple SD Gothic Neo', 'Malgun Gothic',
+    'Noto Sans CJK KR', sans-serif;
   --shadow-card: 0 2px 6px rgb(15 31 92 / 6%);
   --shadow-floating: 0 8px 32px rgb(15 31 92 / 16%);
 }

@@ -85,6 +85,13 @@ export function useApiForm<Input extends FieldValues, Output, Result>({
   const form = useForm<Input, unknown, Output>({ resolver, defaultValues });
   const { hasRestoredDraft, clearDraft } = useDraft(form, draftKey);
   const { version: latestVersion } = defaultValues as { version?: number };
+  const { submitCount } = form.formState;
+
+  // An error that belongs to no single input receives no focus, and could stay out of view.
+  useEffect(() => {
+    if (submitCount > 0)
+      document.querySelector('[data-field-error]')?.scrollIntoView({ block: 'nearest' });
+  }, [submitCount]);
 
   const mutation = useMutation({
     mutationFn: submit,

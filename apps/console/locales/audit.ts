@@ -29,6 +29,16 @@ const en = {
     user: 'Account',
     video: 'Video',
   },
+  details: {
+    amount: 'Points',
+    emptyDayCount: 'Days left empty',
+    fields: 'Fields',
+    filledDayCount: 'Days filled',
+    from: 'Before',
+    reportCount: 'Reports',
+    resolution: 'Outcome',
+    to: 'After',
+  },
   verbs: {
     add: 'added',
     adjust: 'adjusted',
@@ -94,6 +104,16 @@ const ko: Translation<typeof en> = {
     report: '신고',
     user: '계정',
     video: '영상',
+  },
+  details: {
+    amount: '포인트',
+    emptyDayCount: '남은 빈 날',
+    fields: '항목',
+    filledDayCount: '채운 날',
+    from: '변경 전',
+    reportCount: '신고 수',
+    resolution: '처리 결과',
+    to: '변경 후',
   },
   verbs: {
     add: '추가',

@@ -3,7 +3,12 @@ import { useId, type ReactNode } from 'react';
 export function FieldError({ id, message }: { id?: string; message: string | undefined }) {
   if (!message) return null;
   return (
-    <p id={id} role="alert" className="text-xs font-semibold text-rose">
+    <p
+      id={id}
+      role="alert"
+      data-field-error
+      className="scroll-m-28 text-xs font-semibold text-rose"
+    >
       {message}
     </p>
   );

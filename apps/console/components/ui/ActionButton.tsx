@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import type { ComponentProps, MouseEvent } from 'react';
 import { useApiAction } from '../../lib/queries';
 import { confirmAction } from '../../store/confirmation';
 import { Button } from './Button';
@@ -25,7 +25,9 @@ export function ActionButton({
     successMessage,
   });
 
-  function handleClick() {
+  function handleClick(event: MouseEvent) {
+    // The second click of a double-click can land on the row that has just moved up.
+    if (event.detail > 1) return;
     if (confirmation)
       confirmAction({ ...confirmation, confirmLabel: label }, () => action.mutate(submit));
     else action.mutate(submit);

@@ -14,12 +14,7 @@ import { createOptions } from '../../lib/options';
 import { useApiQuery } from '../../lib/queries';
 import { useTextParam } from '../../lib/search-params';
 import { useServerList } from '../../lib/server-list';
-
-function formatDetails(details: AuditEntry['details']): string {
-  return Object.entries(details)
-    .map(([name, value]) => `${name}: ${value}`)
-    .join(', ');
-}
+import { useAuditFormatters } from './use-audit-formatters';
 
 function FilterButton({ label, onClick }: { label: string; onClick: () => void }) {
   return (
@@ -32,17 +27,12 @@ function FilterButton({ label, onClick }: { label: string; onClick: () => void }
 export function AuditPage() {
   const { t } = useTranslation(['audit', 'shell']);
   const { formatDateTime } = useFormatters();
+  const { formatAction, formatDetails } = useAuditFormatters();
   const [action, setAction] = useTextParam('action');
   const [actorId, setActorId] = useTextParam('actor');
   const [targetId, setTargetId] = useTextParam('target');
   const list = useServerList(auditStaffEndpoints.list, { query: { action, actorId, targetId } });
   const actions = useApiQuery(auditStaffEndpoints.listActions, {}).data?.items ?? [];
-
-  /** A part with no translation is shown as recorded. */
-  function formatAction(name: string): string {
-    const [target = '', verb = ''] = name.split('.');
-    return `${t(`targets.${target}`, { defaultValue: target })} ${t(`verbs.${verb}`, { defaultValue: verb })}`;
-  }
 
   const columns: Column<AuditEntry>[] = [
     {

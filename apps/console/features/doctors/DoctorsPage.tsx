@@ -25,6 +25,7 @@ function useColumns(): Column<StaffDoctor>[] {
   return [
     {
       header: t('doctor'),
+      className: 'xl:min-w-56',
       renderCell: ({ realName, email, reason }) => (
         <>
           <CellText title={realName} detail={email} />

@@ -52,8 +52,11 @@ export function QuestionsPage() {
   const list = useServerList(questionStaffEndpoints.list, {
     query: { q, status, specialty, flagged },
   });
+  // An urgent question must be read, so it is never approved in bulk.
   const cleanIds = list.items
-    .filter((question) => question.status === 'pending' && !question.isFlagged)
+    .filter(
+      (question) => question.status === 'pending' && !question.isFlagged && !question.isUrgent,
+    )
     .map(({ id }) => id);
   const selection = useRowSelection(cleanIds);
 

@@ -3,6 +3,8 @@ import { SPECIALTIES } from '@salpim/domain/specialties';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../lib/format';
 
+const MAX_LISTED_SPECIALTIES = 6;
+
 export function useCheckDescription(check: SetupCheck): string {
   const { t } = useTranslation('overview', { keyPrefix: 'checklist' });
   const { formatDate, formatSpecialty } = useFormatters();
@@ -16,12 +18,17 @@ export function useCheckDescription(check: SetupCheck): string {
         date: formatDate(check.releaseDate),
       });
     }
-    case 'doctors':
-      if (!check.needsAttention) return t('doctors.complete');
-      if (check.missingSpecialties.length === SPECIALTIES.length) return t('doctors.none');
-      return t('doctors.missing', {
-        specialties: check.missingSpecialties.map(formatSpecialty).join(' · '),
+    case 'doctors': {
+      const names = check.missingSpecialties.map(formatSpecialty);
+      if (names.length === 0) return t('doctors.complete');
+      if (names.length === SPECIALTIES.length) return t('doctors.none');
+      const specialties = names.slice(0, MAX_LISTED_SPECIALTIES).join(' · ');
+      const otherCount = names.length - MAX_LISTED_SPECIALTIES;
+      return t(otherCount > 0 ? 'doctors.missingMany' : 'doctors.missing', {
+        specialties,
+        otherCount,
       });
+    }
     case 'articles':
     case 'encyclopedia':
       return check.needsAttention

@@ -79,22 +79,23 @@ export function PlaceDialog({ facility, onSaved, onClose }: PlaceDialogProps) {
         />
         <FieldError message={errors.phone?.message} />
       </OverrideSection>
-      <OverrideSection {...getSectionProps('screenings', editedScreenings)}>
-        <div className="flex flex-wrap gap-x-5">
-          {SCREENINGS.map((screening) => (
-            <Checkbox
-              key={screening}
-              label={t(`screenings.${screening}`)}
-              disabled={facility.kind === 'pharmacy'}
-              checked={screenings.includes(screening)}
-              onChange={(isOffered) => setScreening(screening, isOffered)}
-            />
-          ))}
-        </div>
-      </OverrideSection>
+      {facility.kind === 'hospital' && (
+        <OverrideSection {...getSectionProps('screenings', editedScreenings)}>
+          <div className="flex flex-wrap gap-x-5">
+            {SCREENINGS.map((screening) => (
+              <Checkbox
+                key={screening}
+                label={t(`screenings.${screening}`)}
+                checked={screenings.includes(screening)}
+                onChange={(isOffered) => setScreening(screening, isOffered)}
+              />
+            ))}
+          </div>
+        </OverrideSection>
+      )}
       <OverrideSection {...getSectionProps('schedule', schedule)}>
         <ScheduleEditor
-          schedule={schedule ?? facility}
+          schedule={{ ...facility, ...schedule }}
           getError={(path) => get(errors, `schedule.${path}.message`) as string | undefined}
           onChange={(nextSchedule) => setValue('schedule', nextSchedule, setOptions)}
         />
