@@ -9,6 +9,8 @@ const UNTRANSPILED_PACKAGES = [
   'supercluster',
   'kdbush',
   '@hookform',
+  'markdown-it-cjk-friendly',
+  'get-east-asian-width',
 ];
 
 function createProject(platform) {
