@@ -1,4 +1,5 @@
 import { isAllowedLink } from '@salpim/domain/links';
+import cjkFriendly from 'markdown-it-cjk-friendly';
 import { useMemo } from 'react';
 import { Image, StyleSheet, Text as NativeText } from 'react-native';
 import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
@@ -11,6 +12,8 @@ import { createMarkdownStyles } from './markdown-styles';
 // Raw HTML, and a link that `validateLink` refuses, stay in the output as plain text.
 const parser = new MarkdownIt({ html: false });
 parser.validateLink = isAllowedLink;
+// CommonMark does not close emphasis between punctuation and a Korean particle.
+parser.use(cjkFriendly);
 
 const RULES: RenderRules = {
   textgroup: (node, children, parents) => (

@@ -106,6 +106,12 @@ test('links with any other scheme stay text', async () => {
   expect(await screen.findByText(body)).toBeOnTheScreen();
 });
 
+test('bold text may end in punctuation before a Korean particle', async () => {
+  await renderArticle({ body: '**발열(fever)**은 흔해요.' });
+
+  expect(await screen.findByText('발열(fever)')).toHaveStyle({ fontWeight: '700' });
+});
+
 test('a disease shows only the levels of care that it has', async () => {
   await renderDisease({
     routine: ['It lasts a week'],
