@@ -3,7 +3,11 @@ import { openSettings, openURL } from 'expo-linking';
 import * as Location from 'expo-location';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import MapView, { Marker } from 'react-native-maps';
-import { createFacilityResult, createSearchResponse } from '../../test/facilities';
+import {
+  createFacilityDetail,
+  createFacilityResult,
+  createSearchResponse,
+} from '../../test/facilities';
 import { renderApp } from '../../test/render-app';
 import { resetFind, selectArea } from './find-store';
 import { useLocationStore } from './location';
@@ -39,7 +43,13 @@ function setPermission(status: string, canAskAgain = true) {
 }
 
 async function renderFind({ items = [createFacilityResult()], device = {}, url = '/find' } = {}) {
-  await renderApp(url, { responses: { '/v1/facilities': createSearchResponse(items) }, device });
+  await renderApp(url, {
+    responses: {
+      '/v1/facilities': createSearchResponse(items),
+      '/v1/facilities/10000001': createFacilityDetail({ emergencyPhone: '02-000-0119' }),
+    },
+    device,
+  });
   await advanceTime();
 }
 
@@ -194,6 +204,18 @@ describe('filters', () => {
 
     expect(getLastSearchParams()).toMatchObject({ emergency: 'true' });
     expect(openURL).toHaveBeenCalledWith('tel:119');
+  });
+
+  test("in an emergency room search, the map card dials the room's direct line", async () => {
+    await renderFind();
+    await pressControl('Emergency room', 'checkbox');
+    emitMapEvent('mapReady');
+    fireEvent.press(screen.UNSAFE_getAllByType(Marker)[0]);
+    await advanceTime();
+
+    await pressControl('Call 시청앞의원');
+
+    expect(openURL).toHaveBeenCalledWith('tel:020000119');
   });
 
   test('only a specialist in the searched specialty is shown on a row', async () => {

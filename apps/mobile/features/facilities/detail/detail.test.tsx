@@ -48,12 +48,12 @@ test("Directions opens the platform's map app, with the name escaped", async () 
 });
 
 test('Directions opens a web map when no map app is installed', async () => {
-  await renderDetail({ name: 'Clinic' });
+  await renderDetail({ name: 'Hana' });
   openURL.mockRejectedValueOnce(new Error('No activity found'));
 
   await act(async () => fireEvent.press(screen.getByText('Directions')));
 
-  expect(openURL).toHaveBeenLastCalledWith('https://map.kakao.com/link/to/Clinic,37.567,126.979');
+  expect(openURL).toHaveBeenLastCalledWith('https://map.kakao.com/link/to/Hana,37.567,126.979');
 });
 
 test('a note is shown even when no hours are listed', async () => {

@@ -1,4 +1,5 @@
 import type { FacilityResult } from '@salpim/contract/facilities';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/ui/Card';
@@ -13,6 +14,7 @@ import { formatDistance, formatFacilityType, joinFacts } from '../../facilities/
 import { openFacility } from '../../facilities/navigation';
 import { useOpenStateLabel } from '../../facilities/open-state';
 import { OpenStateText } from '../../facilities/OpenStateText';
+import { getFacilityQuery } from '../../facilities/queries';
 import type { FindFilters } from '../filters';
 
 interface PlaceCardProps {
@@ -24,7 +26,9 @@ interface PlaceCardProps {
 export function PlaceCard({ place, filters, onClose }: PlaceCardProps) {
   const { t } = useTranslation('facilities');
   const openState = useOpenStateLabel(place, filters.openAt);
-  const phone = (filters.emergency && place.emergencyPhone) || place.phone;
+  // Only the detail has the emergency room's direct line.
+  const { data: detail } = useQuery({ ...getFacilityQuery(place.id), enabled: filters.emergency });
+  const phone = (filters.emergency && detail?.emergencyPhone) || place.phone;
   const facts = joinFacts([
     formatDistance(place.distanceM),
     place.hasEmergencyRoom ? t('badge.emergencyRoom') : formatFacilityType(place, t),
