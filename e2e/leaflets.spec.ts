@@ -17,6 +17,6 @@ test('a leaflet that was seen opens offline after a restart', async ({ page }) =
   await page.route('**/v1/**', (route) => route.abort('internetdisconnected'));
   await page.reload();
 
-  await expect(page.getByText('Showing what was saved').first()).toBeVisible();
+  await expect(page.getByText('Showing what was saved').filter({ visible: true })).toBeVisible();
   await expect(page.getByText('이 약은 두통에 사용합니다.')).toBeVisible();
 });
