@@ -47,5 +47,7 @@ export async function showFrame(): Promise<void> {
     if (protocol === location.protocol && href !== location.href)
       history.replaceState(null, '', href);
   });
+  // The test logins call into the app, so they appear once it has loaded.
+  await new Promise((resolve) => iframe.addEventListener('load', resolve, { once: true }));
   frame.append(await createPanel(appWindow));
 }
