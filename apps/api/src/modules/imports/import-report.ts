@@ -114,8 +114,8 @@ const NOTES = {
   },
   filled_down: {
     kind: 'notice',
-    ko: '거의 모든 행에 일요일 시간이 있고 대부분 윗행과 같아요. 빈칸을 아래로 채운 파일이라 월~금 시간만 가져왔어요',
-    en: 'weekday hours only: nearly every row claims Sunday hours and most repeat the row above, so blanks were filled downwards',
+    ko: '거의 모든 행에 일요일 시간이 있고 상당수가 윗행과 같아요. 빈칸을 아래로 채운 파일이라 월~금 시간만 가져왔어요',
+    en: 'weekday hours only: nearly every row claims Sunday hours and many repeat the row above, so blanks were filled downwards',
   },
 } satisfies Record<string, LocalizedText & Pick<Note, 'kind'>>;
 

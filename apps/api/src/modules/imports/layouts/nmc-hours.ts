@@ -11,7 +11,8 @@ import {
 } from '../hours/schedule';
 import { ImportError, REFUSALS } from '../import-error';
 
-const FILLED_DOWN_THRESHOLDS = { rowCount: 20, sundayShare: 0.9, repeatShare: 0.5 };
+// By chance, 2% to 6% of rows have the Sunday hours of the row above.
+const FILLED_DOWN_THRESHOLDS = { rowCount: 20, sundayShare: 0.9, repeatShare: 0.2 };
 
 // Excel saves "2023-05-20 17:42:24.0" to CSV as "42:24.0".
 const DATELESS_TIMESTAMP_PATTERN = /^\d\d:\d\d[.,]\d$/;

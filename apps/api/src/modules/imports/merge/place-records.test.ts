@@ -78,6 +78,19 @@ describe('hours', () => {
     });
   });
 
+  test('a file in which a third of the Sundays repeat counts as filled downwards', async () => {
+    const getClosingTime = (index) => 1600 + (index % 3 === 2 ? index - 1 : index);
+    const summary = await importFiles(server, {
+      'hours.csv': createRows((index) =>
+        createNmcRow(index, {
+          '진료시간(일요일)S': '1000',
+          '진료시간(일요일)C': getClosingTime(index),
+        }),
+      ),
+    });
+    expect(countNotes(summary)).toEqual({ filled_down: PLACE_COUNT });
+  });
+
   test('a file of Sunday openers with their own times keeps its Sundays', async () => {
     await importFiles(server, {
       'hours.csv': createRows((index) =>
