@@ -104,7 +104,8 @@ export function useApiForm<Input extends FieldValues, Output, Result>({
     onError: (error) => {
       if (!(error instanceof ApiError)) return;
       for (const [path, message] of Object.entries(error.fields)) {
-        form.setError(path as Path<Input>, { message });
+        // The form's notice already shows `error.message`.
+        if (message !== error.message) form.setError(path as Path<Input>, { message });
       }
     },
   });

@@ -4,6 +4,8 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useApiQuery } from './queries';
 
+const EMPTY_LIST_POLL_MS = 5000;
+
 export interface ServerList<Item> {
   query: UseQueryResult<Page<Item>>;
   items: Item[];
@@ -28,7 +30,12 @@ export function useServerList<E extends Endpoint>(
   const query = useApiQuery<Endpoint>(
     endpoint,
     { ...input, query: { ...input.query, cursor: cursors.at(-1) } },
-    { placeholderData: keepPreviousData },
+    {
+      placeholderData: keepPreviousData,
+      // Only an empty list polls, because new rows would move the buttons under the pointer.
+      refetchInterval: ({ state }) =>
+        (state.data as Page<unknown> | undefined)?.items.length === 0 && EMPTY_LIST_POLL_MS,
+    },
   ) as UseQueryResult<Page<ListItem<E>>>;
   const currentPage = query.isPlaceholderData ? undefined : query.data;
   const nextCursor = currentPage?.nextCursor;

@@ -1,14 +1,9 @@
 import { useId, type ReactNode } from 'react';
 
-export function FieldError({ id, message }: { id?: string; message: string | undefined }) {
+export function FieldError({ message }: { message: string | undefined }) {
   if (!message) return null;
   return (
-    <p
-      id={id}
-      role="alert"
-      data-field-error
-      className="scroll-m-28 text-xs font-semibold text-rose"
-    >
+    <p role="alert" data-field-error className="scroll-m-28 text-xs font-semibold text-rose">
       {message}
     </p>
   );

@@ -127,7 +127,7 @@ export function CheckboxField<Values extends FieldValues, Output>({
     field: { value, ...field },
     fieldState,
   } = useController({ control, name });
-  const errorId = useId();
+  const descriptionId = useId();
   return (
     <div className="flex flex-col gap-1">
       <Checkbox
@@ -135,10 +135,12 @@ export function CheckboxField<Values extends FieldValues, Output>({
         label={label}
         checked={Boolean(value)}
         aria-invalid={fieldState.invalid}
-        aria-describedby={errorId}
+        aria-describedby={descriptionId}
       />
-      <FieldError id={errorId} message={fieldState.error?.message} />
-      {hint && <p className="pl-7.5 text-xs text-subtle">{hint}</p>}
+      <div id={descriptionId} className="space-y-1 pl-7.5 empty:hidden max-md:-mt-2 max-md:mb-1">
+        <FieldError message={fieldState.error?.message} />
+        {hint && <p className="text-xs text-subtle">{hint}</p>}
+      </div>
     </div>
   );
 }

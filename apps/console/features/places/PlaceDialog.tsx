@@ -96,7 +96,7 @@ export function PlaceDialog({ facility, onSaved, onClose }: PlaceDialogProps) {
       <OverrideSection {...getSectionProps('schedule', schedule)}>
         <ScheduleEditor
           schedule={{ ...facility, ...schedule }}
-          getError={(path) => get(errors, `schedule.${path}.message`) as string | undefined}
+          getError={(path) => get<string | undefined>(errors, `schedule.${path}.message`)}
           onChange={(nextSchedule) => setValue('schedule', nextSchedule, setOptions)}
         />
       </OverrideSection>

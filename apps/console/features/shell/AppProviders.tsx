@@ -35,7 +35,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
     <QueryClientProvider client={queryClient}>
       {children}
       {confirmation && <ConfirmationDialog {...confirmation} />}
-      <Toaster position="bottom-center" theme="dark" />
+      <Toaster position="bottom-center" theme="dark" toastOptions={{ className: 'font-sans' }} />
     </QueryClientProvider>
   );
 }
