@@ -37,6 +37,14 @@ export const answerStaffEndpoints = {
     query: evidenceQueueQuerySchema,
     response: createListSchema(evidenceQueueItemSchema),
   }),
+  get: defineEndpoint({
+    method: 'GET',
+    path: '/v1/staff/answers/:id',
+    summary: 'Get a public answer with its question and current version',
+    access: 'editor',
+    params: idParamsSchema,
+    response: evidenceQueueItemSchema,
+  }),
   saveEvidenceNote: defineEndpoint({
     method: 'PUT',
     path: '/v1/staff/answers/:id/evidence-note',

@@ -30,6 +30,17 @@ function toQueueItem(row: AnswerRow, editor: User): EvidenceQueueItem {
   return { ...toAnswer(row, editor.id), version: row.version, question: row.question };
 }
 
+/** Throws 404 unless the answer is public. */
+export async function getEvidenceQueueItem(
+  db: Executor,
+  editor: User,
+  answerId: string,
+): Promise<EvidenceQueueItem> {
+  const row = await getAnswerRow(db, answerId, editor.id);
+  if (row.hiddenAt) throw new HttpError(commonErrors.not_found);
+  return toQueueItem(row, editor);
+}
+
 /** `q` searches the text of the answers' questions. */
 export async function listEvidenceQueue(
   { db }: Services,
@@ -81,13 +92,12 @@ export function saveEvidenceNote(
 ): Promise<EvidenceQueueItem> {
   const now = clock.now();
   return db.transaction(async (tx) => {
-    const answer = await getAnswerRow(tx, answerId, editor.id);
-    if (answer.hiddenAt) throw new HttpError(commonErrors.not_found);
+    const answer = await getEvidenceQueueItem(tx, editor, answerId);
 
     const { rowCount } = await tx
       .update(answers)
       .set({ needsEvidence: false, version: sql`${answers.version} + 1` })
-      .where(and(eq(answers.id, answerId), eq(answers.version, version)));
+      .where(and(eq(answers.id, answer.id), eq(answers.version, version)));
     if (!rowCount) throw new HttpError(commonErrors.edit_conflict);
 
     const note = { editorId: editor.id, text, references, updatedAt: now };
@@ -101,6 +111,6 @@ export function saveEvidenceNote(
       targetId: answerId,
       at: now,
     });
-    return toQueueItem(await getAnswerRow(tx, answerId, editor.id), editor);
+    return getEvidenceQueueItem(tx, editor, answerId);
   });
 }

@@ -73,6 +73,16 @@ test('a note for text that has since been corrected is an edit conflict', async 
   expect((await saveNote(answer, 1)).status).toBe(409);
 });
 
+test('reloading a corrected answer gives the version that saves', async () => {
+  const { doctor, answer } = await createAnsweredQuestion(server);
+  await correctAnswer(doctor, answer);
+
+  const { body: reloaded } = await editor.get(`/v1/staff/answers/${answer.id}`);
+
+  expect(reloaded.body).toBe(CORRECTED_BODY);
+  expect((await saveNote(answer, reloaded.version)).status).toBe(200);
+});
+
 test('a correction shows as edited and returns to the queue', async () => {
   const { doctor, answer } = await createAnsweredQuestion(server, { specialty: 'dentistry' });
   await saveNote(answer, 1);
