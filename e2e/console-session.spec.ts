@@ -3,6 +3,7 @@ import { createDoctor, createUser } from '@salpim/api/test/users';
 import { DAY_MS, MINUTE_MS } from '@salpim/domain/korea-time';
 import {
   DESKTOP_VIEWPORT,
+  getButton,
   getMenuLink,
   signInToConsole,
   submitConsoleCode,
@@ -10,8 +11,6 @@ import {
 import { expect, test } from './support/fixtures';
 
 test.use({ viewport: DESKTOP_VIEWPORT });
-
-const getButton = (scope, name: string) => scope.getByRole('button', { name, exact: true });
 
 async function openAsOperator(page, server, path: string) {
   const operator = await createUser(server, { role: 'operator' });

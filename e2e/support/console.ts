@@ -26,3 +26,7 @@ export async function submitConsoleCode(page, server, email: string) {
 export function getMenuLink(page, name: string) {
   return page.getByRole('navigation', { name: 'Menu' }).getByRole('link', { name });
 }
+
+export function getButton(scope, name: string) {
+  return scope.getByRole('button', { name, exact: true });
+}

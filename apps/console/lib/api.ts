@@ -1,6 +1,8 @@
+import { authErrors } from '@salpim/contract/auth';
 import { consoleAuthEndpoints } from '@salpim/contract/auth-staff';
 import { ApiError, createApiClient, type CallApi } from '@salpim/contract/client';
 import { getSession, useSessionStore } from '../store/session';
+import { removeAllDrafts } from './drafts';
 import { getLanguage } from './i18n';
 
 /**
@@ -21,6 +23,7 @@ export async function refreshSession(): Promise<boolean> {
   } catch (error) {
     // Only the server's refusal ends a session; a network failure never does.
     if (!(error instanceof ApiError && error.status === 401)) throw error;
+    if (error.code === authErrors.account_erased.code) removeAllDrafts();
     if (getSession()) useSessionStore.setState({ session: null, hasExpired: true });
     return false;
   }

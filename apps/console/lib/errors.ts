@@ -13,7 +13,8 @@ export function isConflictError(error: unknown): boolean {
 export function getErrorMessage(error: unknown): string {
   // The server's message asks for a reload, but the console refetches by itself.
   if (isConflictError(error)) return i18next.t('error.conflict');
-  if (error instanceof ApiError) return error.message;
+  // Search text belongs to no form, so its error has no field to appear beside.
+  if (error instanceof ApiError) return error.fields.q ?? error.message;
   if (error instanceof NetworkError) {
     return i18next.t(error.reason === 'timeout' ? 'error.timeout' : 'error.offline');
   }

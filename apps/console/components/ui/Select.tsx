@@ -25,7 +25,7 @@ export function Select<Value extends string>({
   return (
     <div className={`relative min-w-0 ${className}`}>
       <select
-        className={`${CONTROL_CLASSES} appearance-none truncate pr-9`}
+        className={`${CONTROL_CLASSES} appearance-none pr-9`}
         value={value ?? ''}
         onChange={({ target }) =>
           onChange(options.find((option) => option.value === target.value)?.value)
