@@ -49,11 +49,14 @@ const contentQuerySchema = pageQuerySchema.extend({
 });
 export type ContentQuery = z.output<typeof contentQuerySchema>;
 
-const stateChangeSchema = z.object({
-  version: versionSchema,
+/** An absent field keeps its current value. */
+const requestedStateSchema = z.object({
   status: contentStatusSchema.optional(),
   isReviewed: z.boolean().optional(),
 });
+export type RequestedState = z.output<typeof requestedStateSchema>;
+
+const stateChangeSchema = requestedStateSchema.extend({ version: versionSchema });
 const articleStateChangeSchema = stateChangeSchema.extend({ featured: z.boolean().optional() });
 export type ContentStateChange = z.output<typeof articleStateChangeSchema>;
 
@@ -94,9 +97,9 @@ function defineContentEndpoints<InputShape extends z.ZodRawShape, Detail extends
     create: defineEndpoint({
       method: 'POST',
       path,
-      summary: `Create a draft ${noun}`,
+      summary: `Create one ${noun}, as a draft unless a status is given`,
       access,
-      body: input,
+      body: input.extend(requestedStateSchema.shape),
       maxBodyBytes: MAX_CONTENT_BYTES,
       response: detail,
       status: 201,
@@ -118,8 +121,8 @@ function defineContentEndpoints<InputShape extends z.ZodRawShape, Detail extends
     update: defineEndpoint({
       ...item,
       method: 'PUT',
-      summary: `Replace the content of one ${noun}`,
-      body: input.extend({ version: versionSchema }),
+      summary: `Replace the content of one ${noun}, and optionally its state`,
+      body: input.extend(stateChangeSchema.shape),
       maxBodyBytes: MAX_CONTENT_BYTES,
       response: detail,
     }),
