@@ -1,7 +1,103 @@
 import type { Translation } from './translation';
 
-const en = {};
+const en = {
+  description: 'Questions in your specialty, oldest first.',
+  search: 'Search questions',
+  tabs: { open: 'Waiting', answered: 'Second opinion', mine: 'My answers' },
+  empty: {
+    open: { title: 'Nothing is waiting', message: 'New questions in your specialty appear here.' },
+    answered: {
+      title: 'Nothing to add to',
+      message: 'Questions that colleagues answered appear here until they close.',
+    },
+    mine: { title: 'No answers yet', message: 'Open a waiting question to write your first.' },
+  },
+  overdue: 'Over 72 hours',
+  urgent: 'May be urgent',
+  ageBands: {
+    infant: 'Infant (under 2)',
+    child: 'Child (2–9)',
+    '10s': '10–19',
+    '20s': '20s',
+    '30s': '30s',
+    '40s': '40s',
+    '50s': '50s',
+    '60s': '60s',
+    '70s': '70s',
+    '80s+': '80 or over',
+  },
+  sexes: { female: 'Female', male: 'Male' },
+  answerBy: 'Answer from {{name}}',
+  formerDoctor: 'Answer from a former doctor',
+  edited: 'Edited',
+  hidden: 'Hidden',
+  hiddenHint: 'An operator hid this answer, so it cannot be changed.',
+  helpful: 'Helpful {{count}}',
+  closed: 'This question is closed and takes no more answers.',
+  secondOpinion: 'A colleague has answered. Yours will be added as a second opinion.',
+  answer: 'Your answer',
+  placeholder: 'Likely causes, what to do at home, and when to see a doctor',
+  send: {
+    submit: 'Send and next',
+    success: 'Answer sent',
+    hint: 'At least {{min}} characters. It is published with your name and hospital.',
+  },
+  correct: {
+    submit: 'Save correction',
+    success: 'Answer corrected',
+    hint: 'A corrected answer shows as edited and goes back to the editors.',
+  },
+  queue: { back: 'Back to the list', draft: 'Draft', loadMore: 'Load more', move: 'Move' },
+};
 
-const ko: Translation<typeof en> = {};
+const ko: Translation<typeof en> = {
+  description: '내 진료과에 들어온 질문이 오래된 순서로 나와요.',
+  search: '질문 검색',
+  tabs: { open: '답변 대기', answered: '추가 소견', mine: '내 답변' },
+  empty: {
+    open: { title: '기다리는 질문이 없어요', message: '내 진료과의 새 질문이 여기에 나와요.' },
+    answered: {
+      title: '소견을 더할 질문이 없어요',
+      message: '동료 의사가 답한 질문이 마감 전까지 여기에 나와요.',
+    },
+    mine: { title: '아직 답변이 없어요', message: '대기 중인 질문을 열어 첫 답변을 써 보세요.' },
+  },
+  overdue: '72시간 경과',
+  urgent: '긴급 가능성',
+  ageBands: {
+    infant: '영아 (2세 미만)',
+    child: '어린이 (2~9세)',
+    '10s': '10대',
+    '20s': '20대',
+    '30s': '30대',
+    '40s': '40대',
+    '50s': '50대',
+    '60s': '60대',
+    '70s': '70대',
+    '80s+': '80대 이상',
+  },
+  sexes: { female: '여성', male: '남성' },
+  answerBy: '{{name}} 의사의 답변',
+  formerDoctor: '탈퇴한 의사의 답변',
+  edited: '수정됨',
+  hidden: '숨김',
+  hiddenHint: '운영자가 숨긴 답변은 수정할 수 없어요.',
+  helpful: '도움됐어요 {{count}}',
+  closed: '마감된 질문에는 답변할 수 없어요.',
+  secondOpinion: '동료 의사가 이미 답변했어요. 내 답변은 추가 소견으로 올라가요.',
+  answer: '답변 내용',
+  placeholder: '가능한 원인, 집에서 할 수 있는 관리, 진료가 필요한 경우',
+  send: {
+    submit: '보내고 다음',
+    success: '답변을 보냈어요',
+    hint: '{{min}}자 이상 써 주세요. 이름, 병원과 함께 공개돼요.',
+  },
+  correct: {
+    submit: '수정 저장',
+    success: '답변을 수정했어요',
+    hint: '수정한 답변은 수정됨으로 표시되고, 에디터가 근거를 다시 확인해요.',
+  },
+  queue: { back: '목록으로', draft: '작성 중', loadMore: '더 보기', move: '이동' },
+};
 
 export const inbox = { en, ko };

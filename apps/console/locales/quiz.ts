@@ -1,7 +1,69 @@
 import type { Translation } from './translation';
 
-const en = {};
+const en = {
+  view: 'View',
+  views: { calendar: 'Calendar', items: 'All items' },
+  question: 'Question',
+  choice: 'Choice {{number}}',
+  markCorrect: 'Number {{number}} is correct',
+  removeChoice: 'Remove number {{number}}',
+  addChoice: 'Add a choice',
+  choicesHint: 'Mark the correct choice. Both languages share the order and the answer.',
+  correctRequired: 'Mark which choice is correct.',
+  correct: 'Answer',
+  explanation: 'Explanation',
+  explanationHint: 'Members see it after they answer.',
+  date: 'Date',
+  dateHint: 'Leave it empty to date it later from the calendar.',
+  undated: 'Undated',
+  undatedOnly: 'Undated only',
+  calendar: { today: 'Today', earlier: 'Earlier weeks', later: 'Later weeks', noQuiz: 'No quiz' },
+  gaps: {
+    none: 'Each of the next {{dayCount}} days has a quiz.',
+    summary_one: '{{count}} of the next {{dayCount}} days has no quiz.',
+    summary_other: '{{count}} of the next {{dayCount}} days have no quiz.',
+    publishHint: 'First publish the drafts, then fill the empty days with one click.',
+    readDrafts: 'Read the drafts',
+    publish_one: 'Publish {{count}} draft',
+    publish_other: 'Publish {{count}} drafts',
+    fillHint: 'Published items are waiting for a date. The earliest days are filled first.',
+    fill_one: 'Fill {{count}} empty day',
+    fill_other: 'Fill {{count}} empty days',
+    filled_one: '{{count}} day filled',
+    filled_other: '{{count}} days filled',
+    writeHint: 'No undated items are left. Choose an empty day to write one.',
+  },
+};
 
-const ko: Translation<typeof en> = {};
+const ko: Translation<typeof en> = {
+  view: '보기 방식',
+  views: { calendar: '달력', items: '전체 문항' },
+  question: '문제',
+  choice: '보기 {{number}}',
+  markCorrect: '{{number}}번이 정답',
+  removeChoice: '{{number}}번 삭제',
+  addChoice: '보기 추가',
+  choicesHint: '정답을 표시해 주세요. 보기 순서와 정답은 두 언어가 같아요.',
+  correctRequired: '어느 보기가 정답인지 표시해 주세요.',
+  correct: '정답',
+  explanation: '해설',
+  explanationHint: '문제를 푼 뒤에 보여요.',
+  date: '날짜',
+  dateHint: '비워 두면 나중에 달력에서 빈 날짜에 채울 수 있어요.',
+  undated: '날짜 없음',
+  undatedOnly: '날짜 없는 문항만',
+  calendar: { today: '오늘', earlier: '이전 기간', later: '다음 기간', noQuiz: '퀴즈 없음' },
+  gaps: {
+    none: '앞으로 {{dayCount}}일 동안 매일 퀴즈가 있어요.',
+    summary_other: '앞으로 {{dayCount}}일 중 {{count}}일에 퀴즈가 없어요.',
+    publishHint: '먼저 초안을 게시하면, 빈 날짜를 한 번에 채울 수 있어요.',
+    readDrafts: '초안 살펴보기',
+    publish_other: '초안 {{count}}개 게시',
+    fillHint: '날짜를 기다리는 게시 문항이 있어요. 가까운 날짜부터 채워요.',
+    fill_other: '빈 날짜 {{count}}일 채우기',
+    filled_other: '{{count}}일을 채웠어요',
+    writeHint: '날짜 없는 문항이 남아 있지 않아요. 빈 날짜를 눌러 새로 써 주세요.',
+  },
+};
 
 export const quiz = { en, ko };

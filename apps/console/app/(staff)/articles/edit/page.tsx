@@ -1,0 +1,1 @@
+export { ArticleEditorPage as default } from '../../../../features/articles/ArticleEditorPage';

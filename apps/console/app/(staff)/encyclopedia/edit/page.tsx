@@ -1,0 +1,1 @@
+export { DiseaseEditorPage as default } from '../../../../features/encyclopedia/DiseaseEditorPage';

@@ -1,0 +1,1 @@
+export { QuizEditorPage as default } from '../../../../features/quiz/QuizEditorPage';

@@ -1,0 +1,1 @@
+export { QuizPage as default } from '../../../features/quiz/QuizPage';

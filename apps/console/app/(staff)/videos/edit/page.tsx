@@ -1,0 +1,1 @@
+export { VideoEditorPage as default } from '../../../../features/videos/VideoEditorPage';

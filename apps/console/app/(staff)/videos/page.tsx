@@ -1,0 +1,5 @@
+import { LibraryPage } from '../../../features/content/LibraryPage';
+
+export default function VideosPage() {
+  return <LibraryPage kind="videos" />;
+}

@@ -1,0 +1,57 @@
+import { articleStaffEndpoints, type ContentListItem } from '@salpim/contract/library-staff';
+import { formatDuration } from '@salpim/domain/duration';
+import { useTranslation } from 'react-i18next';
+import type { Column } from '../../components/table/Table';
+import { Checkbox } from '../../components/ui/Checkbox';
+import { callApi } from '../../lib/api';
+import { useFormatters } from '../../lib/format';
+import { useApiAction } from '../../lib/queries';
+import type { LibraryKind } from './kinds';
+
+function FeaturedCheckbox({ article }: { article: ContentListItem }) {
+  const { t } = useTranslation(['content', 'common']);
+  const { id, version, title } = article;
+  const action = useApiAction({
+    submit: (featured: boolean) =>
+      callApi(articleStaffEndpoints.changeState, { params: { id }, body: { version, featured } }),
+    successMessage: t('common:saved'),
+  });
+  return (
+    <div className="flex max-md:-my-3">
+      <Checkbox
+        isLabelHidden
+        label={t('article.featureItem', { title })}
+        checked={Boolean(article.featured)}
+        disabled={action.isPending}
+        onChange={(featured) => action.mutate(featured)}
+      />
+    </div>
+  );
+}
+
+export function useLibraryColumns(kind: LibraryKind): Column<ContentListItem>[] {
+  const { t } = useTranslation('content');
+  const { formatDate } = useFormatters();
+  const kindColumns: Record<LibraryKind, Column<ContentListItem>[]> = {
+    articles: [
+      { header: t('article.featured'), renderCell: (item) => <FeaturedCheckbox article={item} /> },
+    ],
+    videos: [
+      { header: t('video.length'), renderCell: (item) => formatDuration(item.durationSec ?? 0) },
+    ],
+    encyclopedia: [],
+  };
+  return [
+    ...kindColumns[kind],
+    {
+      header: t('language'),
+      className: 'whitespace-nowrap',
+      renderCell: ({ languages }) => languages.map((code) => t(`languages.${code}`)).join(', '),
+    },
+    {
+      header: t('updated'),
+      className: 'whitespace-nowrap',
+      renderCell: ({ updatedAt }) => formatDate(updatedAt),
+    },
+  ];
+}
