@@ -1,6 +1,6 @@
 import { addDaysToDate, type IsoDate } from '@salpim/domain/korea-time';
 import { listDates } from '@salpim/domain/medications/local-time';
-import { listDoses } from '@salpim/domain/medications/scheduler';
+import { groupByMinute, listDoses } from '@salpim/domain/medications/scheduler';
 import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
@@ -11,7 +11,7 @@ import { Text } from '../../components/ui/Text';
 import { getDevice } from '../../device/device';
 import { showErrorToast } from '../../lib/errors';
 import { useMedications } from './data/store';
-import { DoseList } from './doses/DoseList';
+import { DoseGroup } from './doses/DoseGroup';
 import { AdherenceCard } from './history/AdherenceCard';
 import { MonthCalendar } from './history/MonthCalendar';
 import { createReport } from './history/report';
@@ -76,7 +76,9 @@ export function HistoryScreen() {
         </Column>
         <Section title={text.describeDay(selectedDate, today)}>
           {selectedDoses.length === 0 && <Text color="textMuted">{t('dose.none')}</Text>}
-          <DoseList doses={selectedDoses} today={today} />
+          {groupByMinute(selectedDoses).map((doses) => (
+            <DoseGroup key={doses[0].scheduledAt} doses={doses} today={today} />
+          ))}
         </Section>
       </MedicationsLoader>
     </Screen>

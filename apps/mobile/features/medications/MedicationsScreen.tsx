@@ -1,7 +1,6 @@
 import type { IsoDate } from '@salpim/domain/korea-time';
 import { findSharedIngredients } from '@salpim/domain/medications/guides';
 import { getMedicationState, type Medication } from '@salpim/domain/medications/medication';
-import { isTaken, listDoses } from '@salpim/domain/medications/scheduler';
 import { forecastSupply } from '@salpim/domain/medications/supply';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
@@ -10,15 +9,12 @@ import { AppState } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { FloatingButton } from '../../components/ui/FloatingButton';
-import { Hero } from '../../components/ui/Hero';
-import { Row } from '../../components/ui/Layout';
-import { Screen } from '../../components/ui/Screen';
+import { FixedScreen, Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
-import { Text } from '../../components/ui/Text';
 import { KIND_APPEARANCE } from './appearance';
 import { useMedications, type MedicationView } from './data/store';
 import { syncMedications } from './data/sync';
-import { DayDoses } from './doses/DayDoses';
+import { DayList } from './doses/DayList';
 import { WeekStrip } from './doses/WeekStrip';
 import { GeneralGuides } from './list/GuideLinks';
 import { MedicineCard } from './list/MedicineCard';
@@ -29,18 +25,16 @@ import { MedicationsLoader } from './MedicationsLoader';
 import { PermissionBanner } from './reminders/PermissionBanner';
 import { useReminderStore } from './reminders/refresh-reminders';
 import { ReminderControls } from './reminders/ReminderControls';
-import { useMedicationText } from './use-medication-text';
 import { refreshMedications } from './watch-medications';
 
 const openForm = () => router.push('/medications/new');
 
 function MedicationsOverview(view: MedicationView) {
-  const { t, describeDay } = useMedicationText();
+  const { t } = useTranslation('medications');
   const { medications, context } = view;
   const { today } = context.clock;
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
   const date = selectedDate ?? today;
-  const doses = listDoses(medications, date, context);
   const getRank = (medication: Medication) =>
     Number(getMedicationState(medication, today) !== 'active');
   const items = [...medications]
@@ -54,7 +48,7 @@ function MedicationsOverview(view: MedicationView) {
   }, []);
 
   return (
-    <Screen
+    <FixedScreen
       title={t('title')}
       headerTone="brand"
       headerActions={
@@ -65,40 +59,37 @@ function MedicationsOverview(view: MedicationView) {
           onPress={() => router.push('/medications/history')}
         />
       }
-      hero={
-        <Hero tone="brand">
+      floatingButton={<FloatingButton icon="add" label={t('add')} onPress={openForm} />}
+    >
+      <DayList
+        {...view}
+        date={date}
+        hero={
           <WeekStrip
             {...view}
             selectedDate={date}
             onSelect={(day) => setSelectedDate(day === today ? null : day)}
           />
-          <Row justify="space-between" wrap>
-            <Text variant="label">{describeDay(date, today)}</Text>
-            {doses.length > 0 && (
-              <Text variant="label" color="brand">
-                {t('dose.progress', { taken: doses.filter(isTaken).length, total: doses.length })}
-              </Text>
-            )}
-          </Row>
-        </Hero>
-      }
-      floatingButton={<FloatingButton icon="add" label={t('add')} onPress={openForm} />}
-      onRefresh={refreshMedications}
-    >
-      <ReminderNotices />
-      <RefillNotice items={items} />
-      <DayDoses {...view} date={date} />
-      <UnsentNotice />
-      <StreakCard {...view} />
-      <Section title={t('list.title')}>
-        <SharedIngredientNotice items={findSharedIngredients(medications, today)} />
-        {items.map((item) => (
-          <MedicineCard key={item.medication.id} {...item} today={today} />
-        ))}
-      </Section>
-      <GeneralGuides />
-      <ReminderControls />
-    </Screen>
+        }
+        notices={
+          <>
+            <ReminderNotices />
+            <RefillNotice items={items} />
+          </>
+        }
+      >
+        <UnsentNotice />
+        <StreakCard {...view} />
+        <Section title={t('list.title')}>
+          <SharedIngredientNotice items={findSharedIngredients(medications, today)} />
+          {items.map((item) => (
+            <MedicineCard key={item.medication.id} {...item} today={today} />
+          ))}
+        </Section>
+        <GeneralGuides />
+        <ReminderControls />
+      </DayList>
+    </FixedScreen>
   );
 }
 

@@ -1,5 +1,5 @@
 import { addDaysToDate, type IsoDate } from '../korea-time';
-import { compareStrings } from './collections';
+import { compareStrings, groupItems } from './collections';
 import { getEffectiveMark, type DoseId, type DoseLogLookup, type LoggedStatus } from './dose-log';
 import {
   joinDateTime,
@@ -108,6 +108,10 @@ export function listDoses(
   return medications
     .flatMap((medication) => listMedicationDoses(medication, date, context))
     .sort(compareDoses);
+}
+
+export function groupByMinute(doses: Dose[]): [Dose, ...Dose[]][] {
+  return [...groupItems(doses, (dose) => dose.scheduledAt).values()];
 }
 
 function findNextDose(medication: Medication, context: SchedulerContext): Dose | undefined {

@@ -1,3 +1,4 @@
+import type { IsoDate } from '@salpim/domain/korea-time';
 import { isLogged, isTaken, type Dose } from '@salpim/domain/medications/scheduler';
 import { useState } from 'react';
 import { Card } from '../../../components/ui/Card';
@@ -18,12 +19,15 @@ const MIN_COLLAPSED_DOSE_COUNT = 3;
 interface DoseGroupProps {
   /** The doses of one minute. */
   doses: [Dose, ...Dose[]];
-  canLog: boolean;
+  today: IsoDate;
+  showsDay?: boolean;
 }
 
-export function DoseGroup({ doses, canLog }: DoseGroupProps) {
-  const { t, formatTime } = useMedicationText();
-  const timeText = formatTime(doses[0].time);
+export function DoseGroup({ doses, today, showsDay }: DoseGroupProps) {
+  const { t, formatTime, describeDoseTime } = useMedicationText();
+  const [firstDose] = doses;
+  const timeText = showsDay ? describeDoseTime(firstDose, today) : formatTime(firstDose.time);
+  const canLog = firstDose.date <= today;
   const unloggedDoses = doses.filter((dose) => !isLogged(dose));
   const unloggedStatus = unloggedDoses[0]?.status;
   // A group that was finished before the screen opened is folded, so that the next one is in view.
