@@ -53,7 +53,7 @@ interface RequestParts extends CallOptions {
   body?: unknown;
 }
 
-type CallArguments<E> =
+export type CallArguments<E> =
   unknown extends EndpointInput<E>
     ? [input?: CallOptions]
     : [input: EndpointInput<E> & CallOptions];

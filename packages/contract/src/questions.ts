@@ -12,6 +12,7 @@ import {
   searchTextSchema,
   specialtySchema,
 } from './schemas';
+import { withMessage } from './validation';
 
 export const QUESTION_TITLE_LENGTH = { min: 5, max: 80 };
 export const QUESTION_BODY_LENGTH = { min: 20, max: 2000 };
@@ -70,9 +71,15 @@ export type QuestionSummary = z.output<typeof questionSummarySchema>;
 const questionDetailSchema = questionSchema.extend({ answers: z.array(answerSchema) });
 export type QuestionDetail = z.output<typeof questionDetailSchema>;
 
+/** Questions are indexed by their words, so text with no letter or digit cannot be searched. */
+const questionSearchSchema = searchTextSchema.refine(
+  (text) => text === '' || /[\p{L}\p{N}]/u.test(text),
+  withMessage({ ko: '글자나 숫자를 넣어 검색해 주세요.', en: 'Include a letter or a digit.' }),
+);
+
 export const questionListQuerySchema = pageQuerySchema.extend({
   specialty: specialtySchema.optional(),
-  q: searchTextSchema.optional(),
+  q: questionSearchSchema.optional(),
 });
 export type QuestionListQuery = z.output<typeof questionListQuerySchema>;
 
@@ -84,7 +91,7 @@ export type MyQuestionsQuery = z.output<typeof myQuestionsQuerySchema>;
 const inboxQuerySchema = pageQuerySchema.extend({
   /** `answered` lists the questions that can take a second opinion. */
   status: z.enum(['open', 'answered']).default('open'),
-  q: searchTextSchema.optional(),
+  q: questionSearchSchema.optional(),
 });
 export type InboxQuery = z.output<typeof inboxQuerySchema>;
 

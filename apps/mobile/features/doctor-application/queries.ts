@@ -3,6 +3,7 @@ import { facilityEndpoints } from '@salpim/contract/facilities';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { callApi } from '../../lib/api';
 import { queryClient } from '../../lib/query-client';
+import { createSearchCall } from '../../lib/search-api';
 import { refreshUser } from '../account/queries';
 
 const APPLICATION_KEY = ['doctor-application'];
@@ -25,11 +26,13 @@ export function useSubmitApplication() {
   });
 }
 
+const fetchHospitals = createSearchCall(facilityEndpoints.lookup, { items: [] });
+
 export function useHospitalLookup(name: string) {
   return useQuery({
     queryKey: ['hospital-lookup', name],
     queryFn: ({ signal }) =>
-      callApi(facilityEndpoints.lookup, {
+      fetchHospitals({
         query: { q: name, kind: 'hospital', limit: 50 },
         signal,
       }),

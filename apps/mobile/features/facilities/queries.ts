@@ -8,6 +8,7 @@ import { useMemo } from 'react';
 import { callApi } from '../../lib/api';
 import { keepOffline } from '../../lib/offline-cache';
 import { CURSOR_PAGINATION, queryClient } from '../../lib/query-client';
+import { createSearchCall } from '../../lib/search-api';
 import { refreshSavedPlace } from './saved-places';
 
 const HOLIDAYS_QUERY = queryOptions({
@@ -43,6 +44,12 @@ export function getFacilityQuery(id: string) {
   });
 }
 
+const fetchGeneralHospitals = createSearchCall(facilityEndpoints.listGeneralHospitals, {
+  items: [],
+  totalCount: 0,
+  regions: [],
+});
+
 export function useGeneralHospitals(query: { region?: Region; q: string }) {
   return useInfiniteQuery({
     ...CURSOR_PAGINATION,
@@ -50,6 +57,6 @@ export function useGeneralHospitals(query: { region?: Region; q: string }) {
     ...(query.q === '' && keepOffline('searches')),
     queryKey: ['facilities', 'directory', query],
     queryFn: ({ pageParam: cursor, signal }) =>
-      callApi(facilityEndpoints.listGeneralHospitals, { query: { ...query, cursor }, signal }),
+      fetchGeneralHospitals({ query: { ...query, cursor }, signal }),
   });
 }

@@ -4,8 +4,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import type { QueryState } from '../../components/ui/QueryView';
-import { callApi } from '../../lib/api';
 import { useLanguage } from '../../lib/i18n';
+import { createSearchCall } from '../../lib/search-api';
 import { useDebouncedValue } from '../../lib/use-debounced-value';
 import { useRefetchOnFocus } from '../../lib/use-refetch-on-focus';
 import type { SearchContext } from '../facilities/FacilityRow';
@@ -22,6 +22,17 @@ export interface FindResults extends QueryState<FacilitySearchResponse> {
   coveredRadiusM: number;
 }
 
+const fetchFacilities = createSearchCall(facilityEndpoints.search, {
+  items: [],
+  isTruncated: false,
+  unlistedHoursCount: 0,
+  matchedSpecialty: null,
+  matchedAreas: [],
+  fartherItems: [],
+});
+
+export const fetchSuggestions = createSearchCall(facilityEndpoints.suggest, { items: [] });
+
 async function searchFacilities(search: FindSearch, signal: AbortSignal) {
   const { screenings, specialty, openAt, ...filters } = search.filters;
   const query = {
@@ -33,7 +44,7 @@ async function searchFacilities(search: FindSearch, signal: AbortSignal) {
     lng: search.center.lng,
     radiusKm: search.radiusKm,
   };
-  const response = await awaitWithHolidays(callApi(facilityEndpoints.search, { query, signal }));
+  const response = await awaitWithHolidays(fetchFacilities({ query, signal }));
   if (!signal.aborted) rememberResults(search, response);
   return response;
 }
@@ -88,7 +99,7 @@ export function useSuggestions(text: string) {
   };
   return useQuery({
     queryKey: ['facilities', 'suggestions', query, useLanguage()],
-    queryFn: ({ signal }) => callApi(facilityEndpoints.suggest, { query, signal }),
+    queryFn: ({ signal }) => fetchSuggestions({ query, signal }),
     placeholderData: keepPreviousData,
   });
 }

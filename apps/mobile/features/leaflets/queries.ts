@@ -3,7 +3,10 @@ import { toSearchKey } from '@salpim/domain/text';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { callApi } from '../../lib/api';
 import { keepOffline } from '../../lib/offline-cache';
+import { createSearchCall } from '../../lib/search-api';
 import { useDebouncedValue } from '../../lib/use-debounced-value';
+
+const fetchProducts = createSearchCall(leafletEndpoints.suggest, { items: [] });
 
 /** Products whose name contains `text`. Empty when offline, since any typed name is valid. */
 export function useProductSuggestions(text: string): Product[] {
@@ -11,7 +14,7 @@ export function useProductSuggestions(text: string): Product[] {
   const q = useDebouncedValue(searchKey);
   const { data } = useQuery({
     queryKey: ['leaflets', 'suggestions', q],
-    queryFn: ({ signal }) => callApi(leafletEndpoints.suggest, { query: { q }, signal }),
+    queryFn: ({ signal }) => fetchProducts({ query: { q }, signal }),
     enabled: q !== '',
     placeholderData: keepPreviousData,
   });

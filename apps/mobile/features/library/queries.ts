@@ -5,6 +5,7 @@ import { callApi } from '../../lib/api';
 import { useLanguage } from '../../lib/i18n';
 import { keepOffline } from '../../lib/offline-cache';
 import { CURSOR_PAGINATION } from '../../lib/query-client';
+import { createSearchCall } from '../../lib/search-api';
 
 const FEATURED_ARTICLE_LIMIT = 6;
 
@@ -97,10 +98,17 @@ export function useVideos() {
   });
 }
 
+const fetchLibraryMatches = createSearchCall(libraryEndpoints.search, {
+  diseases: [],
+  diseasesBySymptom: [],
+  articles: [],
+  videos: [],
+});
+
 export function useLibrarySearch(text: string) {
   return useQuery({
     queryKey: useLibraryKey('search', text),
-    queryFn: ({ signal }) => callApi(libraryEndpoints.search, { query: { q: text }, signal }),
+    queryFn: ({ signal }) => fetchLibraryMatches({ query: { q: text }, signal }),
     placeholderData: keepPreviousData,
   });
 }

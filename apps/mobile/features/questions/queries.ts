@@ -10,6 +10,7 @@ import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tans
 import { callApi } from '../../lib/api';
 import { keepOffline } from '../../lib/offline-cache';
 import { CURSOR_PAGINATION, queryClient } from '../../lib/query-client';
+import { createSearchCall } from '../../lib/search-api';
 import { removeQuestionDraft } from '../../store/question-drafts';
 
 export const QUESTIONS_KEY = 'questions';
@@ -22,6 +23,8 @@ interface QuestionFilter {
 
 const getDetailKey = (id: string) => [QUESTIONS_KEY, 'detail', id];
 
+const fetchAnsweredQuestions = createSearchCall(questionEndpoints.list, { items: [] });
+
 export function invalidateQuestions(): void {
   void queryClient.invalidateQueries({ queryKey: [QUESTIONS_KEY] });
 }
@@ -30,16 +33,17 @@ export function useAnsweredQuestions(filter: QuestionFilter) {
   return useInfiniteQuery({
     queryKey: [QUESTIONS_KEY, 'answered', filter],
     queryFn: ({ pageParam, signal }) =>
-      callApi(questionEndpoints.list, { query: { ...filter, cursor: pageParam }, signal }),
+      fetchAnsweredQuestions({ query: { ...filter, cursor: pageParam }, signal }),
     ...CURSOR_PAGINATION,
   });
 }
 
 export function useAnsweredQuestionPreview(query: QuestionFilter & { limit: number }) {
   return useQuery({
-    ...keepOffline('searches'),
+    // Keeping every typed prefix would evict Find's results.
+    ...(!query.q && keepOffline('searches')),
     queryKey: [QUESTIONS_KEY, 'preview', query],
-    queryFn: ({ signal }) => callApi(questionEndpoints.list, { query, signal }),
+    queryFn: ({ signal }) => fetchAnsweredQuestions({ query, signal }),
   });
 }
 

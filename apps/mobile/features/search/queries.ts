@@ -1,9 +1,9 @@
-import { facilityEndpoints, type Area } from '@salpim/contract/facilities';
+import type { Area } from '@salpim/contract/facilities';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { callApi } from '../../lib/api';
 import { useLanguage } from '../../lib/i18n';
 import { awaitWithHolidays } from '../facilities/queries';
 import { useFindStore } from '../find/find-store';
+import { fetchSuggestions } from '../find/queries';
 import { useLibrarySearch } from '../library/queries';
 import { useAnsweredQuestionPreview } from '../questions/queries';
 
@@ -15,8 +15,7 @@ function usePlaceSuggestions(text: string) {
   const query = { q: text, lat, lng, limit: RESULT_LIMIT };
   return useQuery({
     queryKey: ['search', 'places', useLanguage(), query],
-    queryFn: ({ signal }) =>
-      awaitWithHolidays(callApi(facilityEndpoints.suggest, { query, signal })),
+    queryFn: ({ signal }) => awaitWithHolidays(fetchSuggestions({ query, signal })),
     placeholderData: keepPreviousData,
   });
 }

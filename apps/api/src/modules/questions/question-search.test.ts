@@ -65,12 +65,19 @@ describe('search', () => {
     },
   );
 
-  test.each(['치통', '두통 rash', '%', '_', '\\', 'specialty:neurology'])(
+  test.each(['치통', '두통 rash', '치통%', 'ㄷ', 'specialty:neurology'])(
     'finds nothing for "%s"',
     async (q) => {
       expect(await listIds(server.guest, '/v1/questions', { q })).toEqual([]);
     },
   );
+
+  test.each(['%', '_', '\\', '?!'])('refuses "%s" and names the field', async (q) => {
+    const response = await server.guest.get(`/v1/questions?q=${encodeURIComponent(q)}`);
+
+    expect(response.status).toBe(422);
+    expect(Object.keys(response.body.error.fields)).toEqual(['q']);
+  });
 
   test('combines with the specialty', async () => {
     expect(
