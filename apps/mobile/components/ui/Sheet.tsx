@@ -18,6 +18,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../lib/theme';
 import { RADII, SPACING } from '../../lib/tokens';
+import { registerOpenSheet } from '../../store/sheets';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -68,6 +69,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
     Keyboard.dismiss();
     modal.present();
     isPresented.current = true;
+    const unregisterSheet = registerOpenSheet();
     const backSubscription =
       Platform.OS === 'android'
         ? BackHandler.addEventListener('hardwareBackPress', () => {
@@ -76,6 +78,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
           })
         : undefined;
     return () => {
+      unregisterSheet();
       backSubscription?.remove();
       if (isPresented.current) modal.dismiss();
     };

@@ -1,13 +1,27 @@
+import { onlineManager } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { queryClient } from '../../lib/query-client';
 import { usePalette } from '../../lib/theme';
 import { SPACING } from '../../lib/tokens';
 import { ThemeProvider } from './ThemeProvider';
 
-function CrashMessage({ onRetry }: { onRetry: () => void }) {
+interface CrashMessageProps extends Pick<ErrorBoundaryProps, 'retry'> {
+  /** Further buttons. */
+  children?: ReactNode;
+}
+
+export function CrashMessage({ retry, children }: CrashMessageProps) {
   const { t } = useTranslation();
+  const retryWithFreshData = () => {
+    // A cached response that made the screen throw would make it throw again. Offline, it is kept.
+    if (onlineManager.isOnline()) queryClient.removeQueries({ type: 'inactive' });
+    void retry();
+  };
   return (
     <ScrollView
       style={{ backgroundColor: usePalette().page }}
@@ -18,8 +32,9 @@ function CrashMessage({ onRetry }: { onRetry: () => void }) {
         tone="rose"
         title={t('crash.title')}
         message={t('crash.message')}
-        action={{ label: t('retry'), onPress: onRetry }}
       />
+      <Button label={t('retry')} onPress={retryWithFreshData} />
+      {children}
     </ScrollView>
   );
 }
@@ -27,11 +42,11 @@ function CrashMessage({ onRetry }: { onRetry: () => void }) {
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   return (
     <ThemeProvider>
-      <CrashMessage onRetry={() => void retry()} />
+      <CrashMessage retry={retry} />
     </ThemeProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.gutter },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, padding: SPACING.gutter },
 });

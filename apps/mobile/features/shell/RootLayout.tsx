@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,6 +5,7 @@ import { queryClient } from '../../lib/query-client';
 import { AccountEffects } from '../account/AccountEffects';
 import { MedicationEffects } from '../medications/MedicationEffects';
 import { ConfirmationDialog } from './ConfirmationDialog';
+import { SheetHost } from './SheetHost';
 import { ThemeProvider } from './ThemeProvider';
 import { ToastHost } from './ToastHost';
 import { useAppStartup } from './use-app-startup';
@@ -18,9 +18,9 @@ export function RootLayout() {
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>
         <ThemeProvider>
-          <BottomSheetModalProvider>
+          <SheetHost>
             <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />
-          </BottomSheetModalProvider>
+          </SheetHost>
           <AccountEffects />
           <MedicationEffects />
           <ConfirmationDialog />
