@@ -198,3 +198,49 @@ test.describe('with location allowed', () => {
     await expect(page.getByRole('button', { name: 'Call 바다의원' })).toBeVisible();
   });
 });
+
+test.describe('at night on a holiday', () => {
+  test.beforeEach(async ({ page, server }) => {
+    await setTime(page, server, '2027-09-15T23:30:00+09:00');
+    const hospital = { hasEmergencyRoom: true, hours: createHours([1, 2, 3, 4, 5]) };
+    await createFacilities(server, [
+      {
+        ...hospital,
+        name: '어린이병원',
+        specialties: ['paediatrics'],
+        emergencyPhone: '02-000-0119',
+      },
+      { ...hospital, name: '튼튼정형병원', specialties: ['orthopaedics'] },
+      { name: '미등록소아과', specialties: ['paediatrics'] },
+    ]);
+    await page.goto('/');
+    await page.getByRole('button', { name: 'Hospitals open now' }).click();
+    await page.getByRole('button', { name: 'Specialty', exact: true }).click();
+    await page.getByRole('radio', { name: 'Paediatrics' }).click();
+  });
+
+  test("Open now leads to a children's emergency room and its direct line", async ({ page }) => {
+    await page.getByRole('button', { name: 'Show emergency rooms' }).click();
+
+    await expectResults(page, ['어린이병원']);
+    await getResultRows(page).click();
+    await expect(page.getByRole('button', { name: 'Call emergency room' })).toBeVisible();
+    await expect(page.getByText('Today is a public holiday')).toBeVisible();
+  });
+
+  test('dropping the hours keeps the specialty', async ({ page }) => {
+    await page.getByRole('button', { name: 'Show places with any hours' }).click();
+
+    await expectResults(page, ['어린이병원', '미등록소아과']);
+  });
+});
+
+test('an open sheet hides the screen behind it from screen readers', async ({ page }) => {
+  await openResultList(page);
+
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toHaveCount(0);
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});

@@ -75,6 +75,8 @@ const en = {
     emptyAtMaxRadius: 'No places match within {{radiusKm}} km',
     widen: 'Widen to {{radiusKm}} km',
     farther: 'Matches farther away',
+    showEmergencyRooms: 'Show emergency rooms',
+    ignoreHours: 'Show places with any hours',
     showLast: 'Show the last results',
   },
   map: {
@@ -154,6 +156,8 @@ const ko: Translation<typeof en> = {
     emptyAtMaxRadius: '반경 {{radiusKm}}km 안에 맞는 곳이 없어요',
     widen: '{{radiusKm}}km로 넓히기',
     farther: '더 먼 곳의 검색 결과',
+    showEmergencyRooms: '가까운 응급실 보기',
+    ignoreHours: '운영 시간 상관없이 보기',
     showLast: '마지막으로 본 결과 보기',
   },
   map: {

@@ -7,12 +7,15 @@ import { openDirections } from './navigation';
 
 interface FacilityActionsProps {
   facility: FacilitySummary;
+  /** Dialled in place of the main number. */
+  emergencyPhone?: string | null;
   isCompact?: boolean;
 }
 
-export function FacilityActions({ facility, isCompact }: FacilityActionsProps) {
+export function FacilityActions({ facility, emergencyPhone, isCompact }: FacilityActionsProps) {
   const { t } = useTranslation('facilities');
-  const { name, phone } = facility;
+  const { name } = facility;
+  const phone = emergencyPhone || facility.phone;
   return (
     <ButtonRow>
       <Button
@@ -26,8 +29,8 @@ export function FacilityActions({ facility, isCompact }: FacilityActionsProps) {
       {!!phone && (
         <Button
           icon="call"
-          label={t('call')}
-          accessibilityLabel={t('callPlace', { name })}
+          label={t(emergencyPhone ? 'callEmergencyRoom' : 'call')}
+          accessibilityLabel={emergencyPhone ? undefined : t('callPlace', { name })}
           isCompact={isCompact}
           onPress={() => dialPhone(phone)}
         />

@@ -1,9 +1,11 @@
 import type { GeneralHospital } from '@salpim/contract/facilities';
+import { formatDepartments } from '@salpim/domain/departments';
 import { useTranslation } from 'react-i18next';
 import { PressableCard } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { Column, Row } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
+import { useLanguage } from '../../lib/i18n';
 import { BadgeList } from './BadgeList';
 import { listFeatureBadges, type FacilityBadge } from './badges';
 import { formatCapacity, formatFacilityType, getFacilityAppearance, joinFacts } from './format';
@@ -11,6 +13,7 @@ import { openFacility } from './navigation';
 
 export function GeneralHospitalCard({ hospital }: { hospital: GeneralHospital }) {
   const { t } = useTranslation('facilities');
+  const language = useLanguage();
   const { name, address, departments } = hospital;
   const capacity = formatCapacity(hospital, t);
   const badges: FacilityBadge[] = [
@@ -35,7 +38,7 @@ export function GeneralHospitalCard({ hospital }: { hospital: GeneralHospital })
         <Column gap="none">
           <Text>{capacity}</Text>
           <Text variant="small" color="textSubtle" numberOfLines={1}>
-            {departments.join(', ')}
+            {formatDepartments(departments, language)}
           </Text>
         </Column>
       )}

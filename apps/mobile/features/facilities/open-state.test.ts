@@ -1,4 +1,3 @@
-import { getOpenState } from '@salpim/domain/opening-hours';
 import { decodeSchedule } from '@salpim/domain/schedule-codec';
 import { i18next } from '../../lib/i18n';
 import { describeOpenState } from './open-state';
@@ -9,8 +8,8 @@ const HOLIDAYS = new Set(['2027-03-01']);
 function describeAt(encodedSchedule, koreaTime: string, currentKoreaTime = koreaTime) {
   const at = new Date(`${koreaTime}+09:00`);
   const now = new Date(`${currentKoreaTime}+09:00`);
-  const state = getOpenState(decodeSchedule(encodedSchedule), at, HOLIDAYS);
-  return describeOpenState(state, {
+  return describeOpenState(decodeSchedule(encodedSchedule), {
+    holidays: HOLIDAYS,
     at,
     now,
     language: 'en',
@@ -24,6 +23,11 @@ test.each([
   [WEEKDAYS_WITH_LUNCH, '2027-01-13T13:00', 'On a break until 14:00'],
   [WEEKDAYS_WITH_LUNCH, '2027-01-13T18:00', 'Closed · opens tomorrow 09:00'],
   [WEEKDAYS_WITH_LUNCH, '2027-01-15T18:00', 'Closed · opens Mon 09:00'],
+  [
+    WEEKDAYS_WITH_LUNCH,
+    '2027-02-28T23:30',
+    'Closed · usually opens tomorrow 09:00. Holiday, call first',
+  ],
   [WEEKDAYS_WITH_LUNCH, '2027-03-01T10:00', 'Holiday today. Call first'],
   [';0900-1800;;=;=;=;=;=', '2027-02-26T10:00', 'Closed · opens 8 Mar 2027 09:00'],
   ['0900-2400;=;=;=;=;=;=;=', '2027-01-13T22:00', 'Open until 24:00'],

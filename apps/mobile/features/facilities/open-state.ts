@@ -1,7 +1,8 @@
 import type { FacilitySummary } from '@salpim/contract/facilities';
+import type { OpeningSchedule } from '@salpim/domain/facility';
 import { addDaysToDate, getKoreaDate, type IsoDate } from '@salpim/domain/korea-time';
 import type { Language } from '@salpim/domain/language';
-import { getOpenState, type OpenState } from '@salpim/domain/opening-hours';
+import { getOpenState, type HolidayDates } from '@salpim/domain/opening-hours';
 import { decodeSchedule } from '@salpim/domain/schedule-codec';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../lib/i18n';
@@ -17,8 +18,9 @@ export interface OpenStateLabel {
 
 interface LabelContext {
   now: Date;
-  /** The instant that the state was computed for. */
+  /** The instant to describe. */
   at: Date;
+  holidays: HolidayDates;
   language: Language;
   t: FacilityTranslator;
 }
@@ -39,13 +41,17 @@ function formatClosingTime(instant: Date, context: LabelContext): string {
   return formatDayTime(addDaysToDate(getKoreaDate(instant), -1), '24:00', context);
 }
 
-export function describeOpenState(state: OpenState, context: LabelContext): OpenStateLabel {
-  const { t } = context;
+export function describeOpenState(
+  schedule: OpeningSchedule,
+  context: LabelContext,
+): OpenStateLabel {
+  const { at, holidays, t } = context;
+  const state = getOpenState(schedule, at, holidays);
   switch (state.status) {
     case 'unlisted':
       return { text: t('state.unlisted'), tone: 'neutral' };
     case 'holiday-unconfirmed': {
-      const isToday = getKoreaDate(context.at) === getKoreaDate(context.now);
+      const isToday = getKoreaDate(at) === getKoreaDate(context.now);
       return { text: t(isToday ? 'state.holidayToday' : 'state.holidayThatDay'), tone: 'amber' };
     }
     case 'open': {
@@ -56,6 +62,8 @@ export function describeOpenState(state: OpenState, context: LabelContext): Open
     case 'closed': {
       if (!state.opensAt) return { text: t('state.closed'), tone: 'neutral' };
       const time = formatOpeningTime(state.opensAt, context);
+      if (getOpenState(schedule, state.opensAt, holidays).status === 'holiday-unconfirmed')
+        return { text: t('state.closedUntilHoliday', { time }), tone: 'neutral' };
       return state.isBreak
         ? { text: t('state.breakUntil', { time }), tone: 'amber' }
         : { text: t('state.closedUntil', { time }), tone: 'neutral' };
@@ -76,8 +84,8 @@ export function useOpenStateLabel(
     return { text: t('state.permanentlyClosed'), tone: 'rose' };
 
   const at = openAt ? new Date(openAt) : now;
-  const state = getOpenState(decodeSchedule(facility.encodedSchedule), at, holidays);
-  const label = describeOpenState(state, { now, at, language, t });
+  const schedule = decodeSchedule(facility.encodedSchedule);
+  const label = describeOpenState(schedule, { now, at, holidays, language, t });
   // Listed hours are for outpatients. A bare "Closed" would turn people away from an emergency room.
   return facility.hasEmergencyRoom
     ? { ...label, text: t('state.outpatients', { state: label.text }) }

@@ -8,6 +8,7 @@ import { Row } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
 import { countConditions, NO_CONDITIONS } from './filters';
 import { setRadius, updateFilters } from './find-store';
+import { HoursAlternatives } from './HoursAlternatives';
 import type { ResultViewProps } from './ResultSummary';
 
 const WIDER_RADII_KM = [RADIUS_KM.default, 10, RADIUS_KM.max];
@@ -41,6 +42,7 @@ export function NoResults({ results, onEnterArea }: ResultViewProps) {
           />
         )}
       </ButtonRow>
+      <HoursAlternatives results={results} />
     </Card>
   );
 }

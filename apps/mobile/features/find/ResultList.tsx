@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Divider } from '../../components/ui/Layout';
+import { Column } from '../../components/ui/Layout';
 import { Notice } from '../../components/ui/Notice';
 import { QueryFallback } from '../../components/ui/QueryView';
 import { useRefreshControl } from '../../components/ui/use-refresh-control';
@@ -12,6 +13,7 @@ import { SPACING } from '../../lib/tokens';
 import { useNow } from '../../lib/use-now';
 import { FacilityRow } from '../facilities/FacilityRow';
 import { useFindStore } from './find-store';
+import { HoursAlternatives } from './HoursAlternatives';
 import type { FindResults } from './queries';
 import { ResultListHeader } from './ResultListHeader';
 import type { ResultViewProps } from './ResultSummary';
@@ -24,10 +26,16 @@ function ResultListFooter({ results }: { results: FindResults }) {
   const { t } = useTranslation('find');
   const now = useNow();
   const { data, error } = results;
-  if (data)
+  if (data) {
     return (
-      data.isTruncated && <Notice message={t('results.truncated', { max: data.items.length })} />
+      <Column style={styles.footer}>
+        {data.isTruncated && (
+          <Notice message={t('results.truncated', { max: data.items.length })} />
+        )}
+        {data.items.length > 0 && <HoursAlternatives results={results} />}
+      </Column>
     );
+  }
 
   const lastSearch = isOfflineError(error) && getLastViewedSearch(now);
   return (
@@ -38,7 +46,7 @@ function ResultListFooter({ results }: { results: FindResults }) {
           icon="time"
           label={t('results.showLast')}
           onPress={() => useFindStore.setState(lastSearch)}
-          style={styles.lastResultsButton}
+          style={styles.footer}
         />
       )}
       <QueryFallback query={results} />
@@ -71,5 +79,5 @@ export function ResultList(props: ResultViewProps) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.section * 2 },
-  lastResultsButton: { marginTop: SPACING.md },
+  footer: { marginTop: SPACING.md },
 });

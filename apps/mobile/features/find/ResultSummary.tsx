@@ -5,6 +5,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import { MAX_PINNED_FONT_SCALE } from '../../lib/text-size';
 import { usePalette } from '../../lib/theme';
 import { RADII, SPACING } from '../../lib/tokens';
 import { joinFacts } from '../facilities/format';
@@ -49,7 +50,13 @@ export function ResultSummary({ results, onEnterArea }: ResultViewProps) {
         ) : (
           <Icon name="location" size={16} color="brand" />
         )}
-        <Text variant="small" aria-live="polite" numberOfLines={2} style={styles.text}>
+        <Text
+          variant="small"
+          aria-live="polite"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.text}
+        >
           {summary}
         </Text>
       </Touchable>

@@ -23,7 +23,7 @@ const NO_HOSPITAL_CONDITIONS = {
   emergency: false,
 } satisfies Partial<FindFilters>;
 
-const NO_HOURS_CONDITIONS = { openNow: false, openAt: null, sundayOpen: false };
+export const NO_HOURS_CONDITIONS = { openNow: false, openAt: null, sundayOpen: false };
 
 export const NO_CONDITIONS = { ...NO_HOSPITAL_CONDITIONS, ...NO_HOURS_CONDITIONS };
 

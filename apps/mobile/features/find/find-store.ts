@@ -2,7 +2,9 @@ import type { Area } from '@salpim/contract/facilities';
 import { RADIUS_KM } from '@salpim/contract/facility-query';
 import { DEFAULT_CENTER } from '@salpim/domain/distance';
 import type { Coordinates } from '@salpim/domain/facility';
+import { Dimensions } from 'react-native';
 import { create } from 'zustand';
+import { isLargeText } from '../../lib/text-size';
 import { DEFAULT_FILTERS, mergeFilters, type FindFilters } from './filters';
 
 export type SearchCenter = Coordinates &
@@ -23,7 +25,8 @@ export const useFindStore = create<FindState>(() => ({
   filters: DEFAULT_FILTERS,
   center: { ...DEFAULT_CENTER, source: 'default' },
   radiusKm: RADIUS_KM.default,
-  view: 'map',
+  // With large text, the map's cards would cover the whole map.
+  view: isLargeText(Dimensions.get('window')) ? 'list' : 'map',
 }));
 
 export function updateFilters(changes: Partial<FindFilters>): void {

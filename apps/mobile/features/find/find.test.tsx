@@ -213,7 +213,7 @@ describe('filters', () => {
     fireEvent.press(screen.UNSAFE_getAllByType(Marker)[0]);
     await advanceTime();
 
-    await pressControl('Call 시청앞의원');
+    await pressControl('Call emergency room');
 
     expect(openURL).toHaveBeenCalledWith('tel:020000119');
   });

@@ -1,4 +1,5 @@
 import type { Facility } from '@salpim/contract/facilities';
+import { formatDepartments } from '@salpim/domain/departments';
 import { SPECIALTY_NAMES, type Specialty } from '@salpim/domain/specialties';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,6 +46,7 @@ function SpecialtyGroup({ title, specialties, tone }: SpecialtyGroupProps) {
 
 export function CareSections({ facility }: { facility: Facility }) {
   const { t } = useTranslation('facilities');
+  const language = useLanguage();
   const { specialties, specialists, screenings, departments } = facility;
   return (
     <>
@@ -74,7 +76,7 @@ export function CareSections({ facility }: { facility: Facility }) {
       )}
       {isGeneralHospital(facility) && departments.length > 0 && (
         <RuledSection title={t('detail.departments')}>
-          <Text color="textMuted">{departments.join(', ')}</Text>
+          <Text color="textMuted">{formatDepartments(departments, language)}</Text>
         </RuledSection>
       )}
     </>

@@ -19,11 +19,13 @@ interface FacilityHeroProps {
 }
 
 export function FacilityHero({ summary, detail }: FacilityHeroProps) {
-  const { t } = useTranslation('facilities');
+  const { t, i18n } = useTranslation('facilities');
   const appearance = getFacilityAppearance(summary);
   const openState = useOpenStateLabel(summary);
   const typeLabel = formatFacilityType(summary, t);
-  const publishedType = detail?.typeName !== typeLabel && detail?.typeName;
+  const isTypeRepeated =
+    detail?.typeName === formatFacilityType(summary, i18n.getFixedT('ko', 'facilities'));
+  const publishedType = !isTypeRepeated && detail?.typeName;
   const capacity = detail && formatCapacity(detail, t);
   return (
     <Hero tone={appearance.tone}>

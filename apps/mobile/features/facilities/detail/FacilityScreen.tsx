@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { Column } from '../../../components/ui/Layout';
 import { QueryFallback, StaleDataNotice } from '../../../components/ui/QueryView';
 import { Screen } from '../../../components/ui/Screen';
+import { useFindStore } from '../../find/find-store';
 import { findViewedFacility } from '../../find/viewed-results';
 import { FacilityAnswers } from '../../questions/FacilityAnswers';
 import { FacilityActions } from '../FacilityActions';
@@ -22,6 +23,8 @@ export function FacilityScreen() {
   const query = useQuery(getFacilityQuery(id));
   const savedPlace = useSavedPlace(id);
   const detail = query.data ?? savedPlace;
+  const isSeekingEmergencyRoom = useFindStore(({ filters }) => filters.emergency);
+  const emergencyPhone = isSeekingEmergencyRoom ? detail?.emergencyPhone : undefined;
   // A viewed result has the phone number, address and hours, so calling works offline too.
   const summary = detail ?? findViewedFacility(id);
 
@@ -39,7 +42,7 @@ export function FacilityScreen() {
       headerTone={getFacilityAppearance(summary).tone}
       headerActions={detail && <SaveButton facility={detail} />}
       hero={<FacilityHero summary={summary} detail={detail} />}
-      footer={isOperating && <FacilityActions facility={summary} />}
+      footer={isOperating && <FacilityActions facility={summary} emergencyPhone={emergencyPhone} />}
       onRefresh={query.refetch}
     >
       <Column>

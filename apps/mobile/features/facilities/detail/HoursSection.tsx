@@ -27,6 +27,9 @@ export function HoursSection({ facility }: { facility: FacilitySummary & Partial
 
   return (
     <Section title={t('detail.hours')}>
+      {today.isHoliday && !usesHolidayHours && schedule.hours.length > 0 && (
+        <Notice tone="amber" icon="calendar" message={t('holidayNotice')} />
+      )}
       {schedule.hours.length > 0 || holidayHours?.length ? (
         <View role="list">
           {WEEKDAYS_FROM_MONDAY.map((weekday) => (

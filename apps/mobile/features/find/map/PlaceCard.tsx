@@ -28,7 +28,7 @@ export function PlaceCard({ place, filters, onClose }: PlaceCardProps) {
   const openState = useOpenStateLabel(place, filters.openAt);
   // Only the detail has the emergency room's direct line.
   const { data: detail } = useQuery({ ...getFacilityQuery(place.id), enabled: filters.emergency });
-  const phone = (filters.emergency && detail?.emergencyPhone) || place.phone;
+  const emergencyPhone = filters.emergency ? detail?.emergencyPhone : undefined;
   const facts = joinFacts([
     formatDistance(place.distanceM),
     place.hasEmergencyRoom ? t('badge.emergencyRoom') : formatFacilityType(place, t),
@@ -62,7 +62,7 @@ export function PlaceCard({ place, filters, onClose }: PlaceCardProps) {
           style={styles.closeButton}
         />
       </Row>
-      <FacilityActions facility={{ ...place, phone }} isCompact />
+      <FacilityActions facility={place} emergencyPhone={emergencyPhone} isCompact />
     </Card>
   );
 }
