@@ -11,12 +11,6 @@ const en = {
   legal: legal.en,
   signIn: signIn.en,
   welcome: welcome.en,
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you entered has not been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   signInRequired: { title: 'Sign in to continue', message: 'All it takes is your e-mail address.' },
   me: {
     guestTitle: 'Welcome to Salpim',
@@ -92,12 +86,6 @@ const ko: Translation<typeof en> = {
   legal: legal.ko,
   signIn: signIn.ko,
   welcome: welcome.ko,
-  discard: {
-    title: '저장하지 않고 나갈까요?',
-    message: '입력한 내용이 아직 저장되지 않았어요.',
-    confirm: '나가기',
-    cancel: '계속 입력',
-  },
   signInRequired: { title: '로그인이 필요해요', message: '이메일 주소만 있으면 돼요.' },
   me: {
     guestTitle: '살핌에 오신 걸 환영해요',

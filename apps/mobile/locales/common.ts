@@ -17,6 +17,12 @@ const en = {
   signIn: 'Sign in',
   goHome: 'Go to Home',
   characterCount: '{{current}} / {{max}}',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   offline: {
     title: 'You are offline',
     message: 'Check your connection and try again.',
@@ -57,6 +63,12 @@ const ko: Translation<typeof en> = {
   signIn: '로그인',
   goHome: '홈으로',
   characterCount: '{{current}} / {{max}}',
+  discard: {
+    title: '저장하지 않고 나갈까요?',
+    message: '입력한 내용이 아직 저장되지 않았어요.',
+    confirm: '나가기',
+    cancel: '계속 입력',
+  },
   offline: {
     title: '인터넷에 연결되어 있지 않아요',
     message: '연결을 확인한 뒤 다시 시도해 주세요.',

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { MAX_PINNED_FONT_SCALE, MaxFontScaleContext } from '../../lib/text-size';
 import { usePalette } from '../../lib/theme';
 import { RADII, SPACING } from '../../lib/tokens';
 import { Icon, type IconName } from './Icon';
@@ -60,7 +61,7 @@ export function ChipRow({ children, ref }: { children: ReactNode; ref?: Ref<Scro
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>
     </ScrollView>
   );
 }

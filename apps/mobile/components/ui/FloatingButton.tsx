@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { MAX_PINNED_FONT_SCALE } from '../../lib/text-size';
 import { usePalette } from '../../lib/theme';
 import { RADII, SHADOWS, SPACING } from '../../lib/tokens';
 import { Icon, type IconName } from './Icon';
@@ -22,7 +23,7 @@ export function FloatingButton({ label, icon, onPress }: FloatingButtonProps) {
       style={[styles.button, { backgroundColor: usePalette().solid }]}
     >
       <Icon name={icon} color="onSolid" />
-      <Text variant="label" color="onSolid" maxFontSizeMultiplier={1.4}>
+      <Text variant="label" color="onSolid" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsLargeText } from '../../lib/text-size';
 import { usePalette } from '../../lib/theme';
 import type { Tone } from '../../lib/tokens';
 import { Icon, type IconName } from './Icon';
@@ -11,8 +12,11 @@ interface IconTileProps {
   isOnTint?: boolean;
 }
 
+/** Decorative, so it is omitted when large text needs the space. */
 export function IconTile({ icon, tone = 'brand', size = 44, isOnTint }: IconTileProps) {
   const palette = usePalette();
+  if (useIsLargeText()) return null;
+
   const backgroundColor = isOnTint ? palette.card : palette.tones[tone].soft;
   return (
     <View

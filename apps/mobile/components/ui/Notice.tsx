@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../lib/text-size';
 import { RADII, SPACING, type Tone } from '../../lib/tokens';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -22,10 +23,11 @@ export function Notice({
   icon = 'information-circle',
   children,
 }: NoticeProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Card tone={tone} style={styles.notice}>
       <Row align="flex-start">
-        <Icon name={icon} size={19} color={tone} />
+        {!isLargeText && <Icon name={icon} size={19} color={tone} />}
         <Column gap="none" grow>
           {!!title && (
             <Text variant="label" color={tone}>

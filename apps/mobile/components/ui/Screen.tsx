@@ -1,11 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_PINNED_FONT_SCALE, MaxFontScaleContext } from '../../lib/text-size';
 import { usePalette } from '../../lib/theme';
 import { SPACING } from '../../lib/tokens';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { InputScrollView } from './InputScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -25,7 +27,8 @@ export function FixedScreen({ children, footer, floatingButton, ...header }: Fix
   return (
     <View style={[styles.fill, { backgroundColor: palette.page, paddingBottom: bottomInset }]}>
       {header.headerTone === 'solid' && isFocused && <StatusBar style="light" />}
-      {/* Android draws edge to edge, so like iOS it does not resize the window for the keyboard. */}
+      {/* Android draws edge to edge, so like iOS it does not resize the window for the keyboard.
+          The padding is the overlap with this view, which already ends above the bottom inset. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScreenHeader {...header} />
         <View style={styles.fill}>
@@ -33,7 +36,9 @@ export function FixedScreen({ children, footer, floatingButton, ...header }: Fix
           {floatingButton}
         </View>
         {footer && (
-          <View style={[styles.footer, { borderTopColor: palette.border }]}>{footer}</View>
+          <View style={[styles.footer, { borderTopColor: palette.border }]}>
+            <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{footer}</MaxFontScaleContext>
+          </View>
         )}
       </KeyboardAvoidingView>
     </View>
@@ -52,17 +57,12 @@ export function Screen({ children, hero, onRefresh, scrollRef, ...props }: Scree
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <FixedScreen {...props}>
-      <ScrollView
-        ref={scrollRef}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-      >
+      <InputScrollView ref={scrollRef} refreshControl={refreshControl} tabIndex={0}>
         {hero}
         <View style={[styles.content, !!props.floatingButton && styles.clearOfButton]}>
           {children}
         </View>
-      </ScrollView>
+      </InputScrollView>
     </FixedScreen>
   );
 }

@@ -3,6 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../../lib/navigation';
+import {
+  MAX_PINNED_FONT_SCALE,
+  MAX_SHARED_ROW_FONT_SCALE,
+  MaxFontScaleContext,
+  useIsLargeText,
+} from '../../lib/text-size';
 import { usePalette } from '../../lib/theme';
 import { SPACING, type Palette, type Tone } from '../../lib/tokens';
 import { IconButton } from './IconButton';
@@ -33,27 +39,32 @@ export function ScreenHeader({
   onBack = goBack,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
   const backgroundColor = getHeaderColor(usePalette(), headerTone);
   return (
-    <Row gap="md" style={[styles.header, { paddingTop, backgroundColor }]}>
-      {!isTab && <IconButton icon="chevron-back" label={t('back')} onPress={() => onBack()} />}
-      {headerLeading}
-      <Column grow justify="center" style={styles.title}>
-        {!!title && (
-          <Text
-            role="heading"
-            variant={isTab && !headerLeading ? 'title' : 'subheading'}
-            color={headerTone === 'solid' ? 'onSolid' : 'text'}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
-            {title}
-          </Text>
-        )}
-      </Column>
-      {headerActions && <Row>{headerActions}</Row>}
-    </Row>
+    <MaxFontScaleContext value={headerActions ? MAX_SHARED_ROW_FONT_SCALE : MAX_PINNED_FONT_SCALE}>
+      <Row
+        gap={isLargeText && !isTab && headerActions ? 'xs' : 'md'}
+        style={[styles.header, { paddingTop, backgroundColor }]}
+      >
+        {!isTab && <IconButton icon="chevron-back" label={t('back')} onPress={() => onBack()} />}
+        {headerLeading}
+        <Column grow justify="center" style={styles.title}>
+          {!!title && (
+            <Text
+              role="heading"
+              variant={isTab && !headerLeading ? 'title' : 'subheading'}
+              color={headerTone === 'solid' ? 'onSolid' : 'text'}
+              numberOfLines={2}
+            >
+              {title}
+            </Text>
+          )}
+        </Column>
+        {headerActions && <Row>{headerActions}</Row>}
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { MAX_PINNED_FONT_SCALE } from '../../lib/text-size';
 import { usePalette } from '../../lib/theme';
 import { FONT_FAMILY, RADII, SPACING } from '../../lib/tokens';
 import { Icon } from './Icon';
@@ -29,7 +30,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         {...inputProps}
         style={[styles.input, { color: palette.text }]}
       />

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { MAX_SHARED_ROW_FONT_SCALE } from '../../lib/text-size';
 import { usePalette } from '../../lib/theme';
 import { RADII, SHADOWS, SPACING } from '../../lib/tokens';
 import type { Option } from './option';
@@ -35,6 +36,7 @@ export function SegmentedControl<Value extends string>({
               variant={isSelected ? 'label' : 'body'}
               color={isSelected ? 'brand' : 'textMuted'}
               align="center"
+              maxFontSizeMultiplier={MAX_SHARED_ROW_FONT_SCALE}
             >
               {option.label}
             </Text>

@@ -5,6 +5,7 @@ import { Controller, type Control, type FieldValues, type Path } from 'react-hoo
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { formatNumber } from '../../lib/format';
+import { MAX_FONT_SCALE } from '../../lib/text-size';
 import { usePalette } from '../../lib/theme';
 import { SPACING } from '../../lib/tokens';
 import { Field, useInputStyle, type FieldProps } from './Field';
@@ -52,7 +53,7 @@ export function TextField({
         aria-label={label}
         accessibilityHint={error ?? hint}
         placeholderTextColor={palette.textSubtle}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

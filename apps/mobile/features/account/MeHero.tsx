@@ -12,6 +12,7 @@ import { IconTile } from '../../components/ui/IconTile';
 import { Column, Row } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
 import { formatNumber } from '../../lib/format';
+import { useIsLargeText } from '../../lib/text-size';
 
 function PointsCard({ balance }: { balance: number }) {
   const { t } = useTranslation('account');
@@ -37,12 +38,13 @@ function PointsCard({ balance }: { balance: number }) {
 
 export function UserHero({ user }: { user: User }) {
   const { t } = useTranslation('account');
+  const isLargeText = useIsLargeText();
   const isActive = !user.deletionRequestedAt;
   return (
     <Hero tone="brand">
       <Column gap="gutter">
         <Row gap="md">
-          <Avatar name={user.nickname} size={60} />
+          {!isLargeText && <Avatar name={user.nickname} size={60} />}
           <Column gap="none" grow>
             {user.role !== 'member' && (
               <Text variant="caption" color="brand">
@@ -71,11 +73,12 @@ export function UserHero({ user }: { user: User }) {
 
 export function GuestHero() {
   const { t } = useTranslation(['account', 'common']);
+  const isLargeText = useIsLargeText();
   return (
     <Hero tone="brand">
       <Column gap="gutter">
         <Row gap="md">
-          <BrandMark size={60} />
+          {!isLargeText && <BrandMark size={60} />}
           <Column gap="none" grow>
             <Text variant="heading">{t('me.guestTitle')}</Text>
             <Text variant="small" color="textMuted">

@@ -15,10 +15,10 @@ import { Screen } from '../../components/ui/Screen';
 import { FormTextField } from '../../components/ui/TextField';
 import { showServerFieldErrors, useSchemaForm } from '../../lib/forms';
 import { goBack } from '../../lib/navigation';
+import { useDiscardConfirmation } from '../../lib/use-discard-confirmation';
 import { showToast } from '../../store/toast';
 import { AccountGate } from './AccountGate';
 import { updateUser } from './queries';
-import { useDiscardConfirmation } from './use-discard-confirmation';
 
 const profileFormSchema = profileSchema.extend({
   birthYear: z

@@ -1,3 +1,4 @@
+import { hasAccess } from '@salpim/contract/access';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/ui/Avatar';
 import { BrandMark } from '../../components/ui/BrandMark';
@@ -5,6 +6,7 @@ import { Column } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { queryClient } from '../../lib/query-client';
 import { useUser } from '../../store/session';
+import { InboxLink } from '../doctor-inbox/InboxLink';
 import { FeaturedArticles } from '../library/FeaturedArticles';
 import { NextDosesCard } from '../medications/NextDosesCard';
 import { NotificationBell } from '../notifications/NotificationBell';
@@ -26,10 +28,11 @@ export function HomeScreen() {
     >
       <Column gap="lg">
         <SearchLink />
+        {user && hasAccess(user, 'doctor') && <InboxLink />}
         <NextDosesCard />
-        <QuizCard />
       </Column>
       <Shortcuts />
+      <QuizCard />
       <NewestAnswers />
       <FeaturedArticles />
     </Screen>

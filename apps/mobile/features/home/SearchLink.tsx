@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import { MAX_PINNED_FONT_SCALE } from '../../lib/text-size';
 import { usePalette } from '../../lib/theme';
 import { RADII, SPACING } from '../../lib/tokens';
 
@@ -18,7 +19,9 @@ export function SearchLink() {
       style={[styles.link, { backgroundColor: palette.fill }]}
     >
       <Icon name="search" color="textSubtle" />
-      <Text color="textSubtle">{t('search')}</Text>
+      <Text color="textSubtle" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+        {t('search')}
+      </Text>
     </Touchable>
   );
 }

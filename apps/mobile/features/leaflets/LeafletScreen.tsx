@@ -74,7 +74,7 @@ export function LeafletScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useLeaflet(id);
   return (
-    <Screen title={t('title')}>
+    <Screen title={t('title')} onRefresh={query.refetch}>
       <QueryView query={query}>{(leaflet) => <LeafletContent leaflet={leaflet} />}</QueryView>
     </Screen>
   );

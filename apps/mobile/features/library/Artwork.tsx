@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
+import { useIsLargeText } from '../../lib/text-size';
 import { usePalette } from '../../lib/theme';
 import { DRAWINGS, type Drawing } from './drawings';
 import type { Artwork } from './topics';
@@ -35,8 +36,11 @@ interface ArtworkTileProps {
   isOnTint?: boolean;
 }
 
+/** Decorative, so it is omitted when large text needs the space. */
 export function ArtworkTile({ artwork, size, isOnTint }: ArtworkTileProps) {
   const { soft, card } = useArtworkColors(artwork);
+  if (useIsLargeText()) return null;
+
   const shape = { width: size, height: size, borderRadius: size * 0.32 };
   return (
     <View style={[styles.frame, shape, { backgroundColor: isOnTint ? card : soft }]}>

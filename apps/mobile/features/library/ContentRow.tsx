@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { PressableCard } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
+import { useIsLargeText } from '../../lib/text-size';
 import { RADII, SPACING } from '../../lib/tokens';
 
 interface ContentRowProps {
@@ -14,10 +15,11 @@ interface ContentRowProps {
 }
 
 export function ContentRow({ picture, eyebrow, title, description, onPress }: ContentRowProps) {
+  const isLargeText = useIsLargeText();
   const label = [title, eyebrow, description].filter(Boolean).join(', ');
   return (
     <PressableCard label={label} onPress={onPress} style={styles.row}>
-      {picture}
+      {!isLargeText && picture}
       <Column gap="none" grow>
         {!!eyebrow && (
           <Text variant="caption" color="textSubtle">

@@ -28,7 +28,7 @@ function ReadingHero({ topic, title, subtitle }: Heading & { topic: Topic }) {
         </Text>
       </Row>
       <Column gap="xs">
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant="title" role="heading">
           {title}
         </Text>
         {!!subtitle && (

@@ -33,7 +33,7 @@ function SpecialtyHero({
     <Hero tone={artwork.tone}>
       <Row gap="md">
         <Column gap="xs" grow>
-          <Text variant="title" role="heading" maxFontSizeMultiplier={1.2}>
+          <Text variant="title" role="heading">
             {useTopicName(specialty)}
           </Text>
           {!!diseaseCount && (

@@ -54,9 +54,10 @@ function MoreVideos({ currentId }: { currentId: string }) {
 export function VideoScreen() {
   const { t } = useTranslation('library');
   const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useVideo(id);
   return (
-    <Screen title={t('videos.title')}>
-      <QueryView query={useVideo(id)}>
+    <Screen title={t('videos.title')} onRefresh={query.refetch}>
+      <QueryView query={query}>
         {(video) => (
           <>
             <VideoPlayer video={video} />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
+import { Divider } from '../../components/ui/Layout';
 import { Section } from '../../components/ui/Section';
 import { ListedAnswerCard } from './ListedAnswerCard';
 import { useFacilityAnswers } from './queries';
@@ -12,18 +13,21 @@ export function FacilityAnswers({ facilityId }: { facilityId: string }) {
   if (answers.length === 0) return null;
 
   return (
-    <Section title={t('facilityAnswers')}>
-      {answers.map((answer) => (
-        <ListedAnswerCard key={answer.id} answer={answer} />
-      ))}
-      {query.hasNextPage && (
-        <Button
-          variant="outline"
-          label={t(query.isFetchNextPageError ? 'common:retry' : 'showMore')}
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
-    </Section>
+    <>
+      <Divider />
+      <Section title={t('facilityAnswers')}>
+        {answers.map((answer) => (
+          <ListedAnswerCard key={answer.id} answer={answer} />
+        ))}
+        {query.hasNextPage && (
+          <Button
+            variant="outline"
+            label={t(query.isFetchNextPageError ? 'common:retry' : 'showMore')}
+            isLoading={query.isFetchingNextPage}
+            onPress={() => void query.fetchNextPage()}
+          />
+        )}
+      </Section>
+    </>
   );
 }

@@ -6,33 +6,18 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { FloatingButton } from '../../components/ui/FloatingButton';
 import { Column } from '../../components/ui/Layout';
-import { ListRow } from '../../components/ui/ListRow';
 import { PagedList } from '../../components/ui/PagedList';
-import { RowGroup } from '../../components/ui/RowGroup';
 import { FixedScreen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
 import { useLanguage } from '../../lib/i18n';
 import { SPACING } from '../../lib/tokens';
 import { useDebouncedValue } from '../../lib/use-debounced-value';
 import { useUser } from '../../store/session';
+import { InboxLink } from '../doctor-inbox/InboxLink';
 import { FilterChips } from './FilterChips';
 import { openAsk } from './navigation';
 import { useAnsweredQuestions } from './queries';
 import { QuestionCard } from './QuestionCard';
-
-function InboxLink() {
-  const { t } = useTranslation('doctor');
-  return (
-    <RowGroup>
-      <ListRow
-        icon="file-tray-full"
-        title={t('inbox.title')}
-        subtitle={t('inbox.subtitle')}
-        onPress={() => router.push('/doctor/inbox')}
-      />
-    </RowGroup>
-  );
-}
 
 export function QuestionListScreen() {
   const { t } = useTranslation('questions');

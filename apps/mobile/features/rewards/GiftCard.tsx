@@ -7,6 +7,7 @@ import { Card } from '../../components/ui/Card';
 import { Column, Row } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
 import { formatNumber } from '../../lib/format';
+import { useIsLargeText } from '../../lib/text-size';
 import { useUser } from '../../store/session';
 import { GiftTile } from './GiftTile';
 
@@ -20,6 +21,7 @@ interface GiftCardProps {
 
 export function GiftCard({ gift, isRedeeming, onRedeem }: GiftCardProps) {
   const { t } = useTranslation('rewards');
+  const isLargeText = useIsLargeText();
   const user = useUser();
   const isInStock = gift.stock > 0;
   const shortfall = user && isInStock ? gift.cost - user.pointBalance : 0;
@@ -27,7 +29,7 @@ export function GiftCard({ gift, isRedeeming, onRedeem }: GiftCardProps) {
     <Card>
       <Row gap="md" justify="flex-end" wrap>
         <GiftTile category={gift.category} />
-        <Column gap="none" style={styles.description}>
+        <Column gap="none" style={[styles.description, isLargeText && styles.fullWidth]}>
           <Text variant="label">{gift.name}</Text>
           <Text variant="subheading" color="brand">
             {t('points', { points: formatNumber(gift.cost) })}
@@ -62,4 +64,7 @@ export function GiftCard({ gift, isRedeeming, onRedeem }: GiftCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ description: { flexGrow: 1, flexBasis: 84 } });
+const styles = StyleSheet.create({
+  description: { flexGrow: 1, flexBasis: 84 },
+  fullWidth: { flexBasis: '100%' },
+});

@@ -46,7 +46,7 @@ export function SearchSuggestions({ onSearch }: { onSearch: (text: string) => vo
             onPress={() => openFind({ openNow: true })}
           />
           <ListRow
-            icon="medkit"
+            icon="bandage"
             tone="mint"
             title={t('search.openPharmacies')}
             onPress={() => openFind({ kind: 'pharmacy', openNow: true })}

@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { listRoutes } from '../../../../dev/list-routes';
 import { useSessionStore } from '../../store/session';
 import { renderApp } from '../../test/render-app';
-import { listRoutes } from '../../test/routes';
 
 const ID = '11111111-1111-4111-8111-111111111111';
 const DOCTOR = {
