@@ -81,7 +81,7 @@ test('ticking row 2 of 32 and scrolling away and back leaves only row 2 ticked',
   await page.goto('/medications');
 
   await getButton(page, 'Take: Medicine 2, 08:00').dblclick();
-  await getDoseRow(page, 'Medicine 8, 08:00').scrollIntoViewIfNeeded();
+  await page.mouse.wheel(0, 2000);
   await getDoseRow(page, 'Medicine 8, 22:00').scrollIntoViewIfNeeded();
   await getDoseRow(page, 'Medicine 1, 08:00').scrollIntoViewIfNeeded();
 

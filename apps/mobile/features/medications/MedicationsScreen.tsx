@@ -35,6 +35,10 @@ function MedicationsOverview(view: MedicationView) {
   const { today } = context.clock;
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
   const date = selectedDate ?? today;
+  const selectDate = useCallback(
+    (day: IsoDate) => setSelectedDate(day === today ? null : day),
+    [today],
+  );
   const getRank = (medication: Medication) =>
     Number(getMedicationState(medication, today) !== 'active');
   const items = [...medications]
@@ -64,13 +68,7 @@ function MedicationsOverview(view: MedicationView) {
       <DayList
         {...view}
         date={date}
-        hero={
-          <WeekStrip
-            {...view}
-            selectedDate={date}
-            onSelect={(day) => setSelectedDate(day === today ? null : day)}
-          />
-        }
+        hero={<WeekStrip {...view} selectedDate={date} onSelect={selectDate} />}
         notices={
           <>
             <ReminderNotices />

@@ -175,7 +175,7 @@ describe('refusing', () => {
     const doseLogs = Array.from({ length: 301 }, (_, minute) =>
       buildLog(medication, new Date(Date.UTC(2027, 2, 9, 0, minute)).toISOString().slice(0, 16)),
     );
-    await postSync(user, { medications: [medication], doseLogs: doseLogs.slice(0, 299) });
+    await uploadRecords({ medications: [medication], doseLogs: doseLogs.slice(0, 299) });
 
     const { results } = await postSync(user, { doseLogs: doseLogs.slice(298) });
 

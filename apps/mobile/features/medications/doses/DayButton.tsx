@@ -1,5 +1,6 @@
 import type { IsoDate } from '@salpim/domain/korea-time';
 import type { AdherenceLevel } from '@salpim/domain/medications/adherence';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
@@ -26,7 +27,14 @@ interface DayButtonProps {
   onSelect: (date: IsoDate) => void;
 }
 
-export function DayButton({ date, level, caption, isToday, isSelected, onSelect }: DayButtonProps) {
+export const DayButton = memo(function DayButton({
+  date,
+  level,
+  caption,
+  isToday,
+  isSelected,
+  onSelect,
+}: DayButtonProps) {
   const { t, formatDay } = useMedicationText();
   const palette = usePalette();
   const appearance = LEVEL_APPEARANCE[level];
@@ -65,7 +73,7 @@ export function DayButton({ date, level, caption, isToday, isSelected, onSelect 
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   day: {

@@ -27,7 +27,7 @@ const WINDOW_SIZE = 101;
 function countInitialGroups(groups: Dose[][]): number {
   let rowCount = 0;
   for (const [index, doses] of groups.entries()) {
-    rowCount += doses.filter((dose) => !isLogged(dose)).length;
+    rowCount += doses.every(isLogged) ? 1 : doses.length;
     if (rowCount >= INITIAL_ROW_COUNT) return index + 1;
   }
   return groups.length;

@@ -1,6 +1,8 @@
 import { toLocalDateTime } from '@salpim/domain/medications/local-time';
 import { isLogged, type Dose } from '@salpim/domain/medications/scheduler';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { Icon } from '../../../components/ui/Icon';
 import { IconTile } from '../../../components/ui/IconTile';
 import { Text } from '../../../components/ui/Text';
@@ -48,7 +50,7 @@ function DoseActions({ dose, subject }: { dose: Dose; subject: string }) {
   );
 }
 
-export function DoseRow({ dose, canLog }: { dose: Dose; canLog: boolean }) {
+function DoseRowContent({ dose, canLog }: { dose: Dose; canLog: boolean }) {
   const { t, formatTime } = useMedicationText();
   const { medication, status, loggedAt } = dose;
   const subject = `${medication.name}, ${formatTime(dose.time)}`;
@@ -77,6 +79,12 @@ export function DoseRow({ dose, canLog }: { dose: Dose; canLog: boolean }) {
     </View>
   );
 }
+
+// The scheduler returns new objects on every call, so doses are compared by their fields.
+export const DoseRow = memo(
+  DoseRowContent,
+  (previous, next) => previous.canLog === next.canLog && shallow(previous.dose, next.dose),
+);
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },

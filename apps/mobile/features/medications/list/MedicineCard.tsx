@@ -1,6 +1,7 @@
 import type { IsoDate } from '@salpim/domain/korea-time';
 import { getMedicationState, getSchedule } from '@salpim/domain/medications/medication';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { IconTile } from '../../../components/ui/IconTile';
@@ -13,7 +14,7 @@ import { joinParts, useMedicationText } from '../use-medication-text';
 import { GuideLinks } from './GuideLinks';
 import type { ListedMedication } from './MedicineNotices';
 
-export function MedicineCard({
+export const MedicineCard = memo(function MedicineCard({
   medication,
   forecast,
   today,
@@ -53,4 +54,4 @@ export function MedicineCard({
       <GuideLinks name={name} product={product} />
     </Card>
   );
-}
+});
