@@ -12,6 +12,7 @@ interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ForegroundColor;
   align?: 'center' | 'right';
+  maxFontSizeMultiplier?: number;
 }
 
 /** Larger text gets more lines, so that it is not cut off sooner. */

@@ -75,7 +75,6 @@ function ProfileForm({ user }: { user: User }) {
         label={t('profile.birthYear')}
         hint={t('profile.birthYearHint')}
         inputMode="numeric"
-        autoComplete="birthdate-year"
       />
       <Field label={t('profile.sex')}>
         <Row wrap role="radiogroup" aria-label={t('profile.sex')}>

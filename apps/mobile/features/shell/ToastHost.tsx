@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
+import { MAX_PINNED_FONT_SCALE, MaxFontScaleContext, useIsLargeText } from '../../lib/text-size';
 import { usePalette } from '../../lib/theme';
 import { RADII, SHADOWS, SPACING } from '../../lib/tokens';
 import { hideToast, useToastStore } from '../../store/toast';
@@ -15,6 +16,7 @@ const HEADER_HEIGHT = 60;
 export function ToastHost() {
   const palette = usePalette();
   const top = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const isLargeText = useIsLargeText();
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {
@@ -30,18 +32,20 @@ export function ToastHost() {
     action?.onPress();
   };
   return (
-    <View role="status" style={[styles.toast, { top, backgroundColor: palette.text }]}>
-      <View style={styles.message}>
-        <Text style={{ color: palette.page }}>{message}</Text>
+    <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+      <View role="status" style={[styles.toast, { top, backgroundColor: palette.text }]}>
+        <View style={[styles.message, isLargeText && styles.fullWidth]}>
+          <Text style={{ color: palette.page }}>{message}</Text>
+        </View>
+        {action && (
+          <Touchable label={action.label} onPress={runAction} style={styles.action}>
+            <Text variant="label" style={{ color: palette.page, textDecorationLine: 'underline' }}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
-      {action && (
-        <Touchable label={action.label} onPress={runAction} style={styles.action}>
-          <Text variant="label" style={{ color: palette.page, textDecorationLine: 'underline' }}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 
@@ -52,12 +56,15 @@ const styles = StyleSheet.create({
     right: SPACING.gutter,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'flex-end',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.control,
     boxShadow: SHADOWS.floating,
     pointerEvents: 'box-none',
   },
-  message: { flex: 1, paddingVertical: SPACING.md, pointerEvents: 'none' },
+  message: { flexGrow: 1, flexBasis: '50%', paddingVertical: SPACING.md, pointerEvents: 'none' },
+  fullWidth: { flexBasis: '100%' },
   action: { justifyContent: 'center', alignItems: 'center' },
 });
