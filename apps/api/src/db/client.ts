@@ -1,16 +1,55 @@
-import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
+import { ignoreConnectionError, isDatabaseUnavailable, isQueryTimeout } from './errors';
 
 const CONNECTION_TIMEOUT_MS = 4000;
+const QUERY_TIMEOUT_MS = 7000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
-export const REQUEST_POOL_OPTIONS: pg.PoolConfig = {
+// The timeouts make PostgreSQL release the locks of a client that it can no longer reach.
+// Starting parallel workers or the JIT compiler takes longer than any request's query.
+const REQUEST_SESSION_SQL = `
+  SET statement_timeout = ${QUERY_TIMEOUT_MS};
+  SET idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS};
+  SET max_parallel_workers_per_gather = 0;
+  SET jit = off`;
+
+export const REQUEST_POOL_OPTIONS = {
   max: 20,
   // A stalled database must fail a request, not hang it.
-  query_timeout: 8000,
-  // Starting parallel workers or the JIT compiler takes longer than any request's query.
-  options: '-c max_parallel_workers_per_gather=0 -c jit=off',
+  query_timeout: QUERY_TIMEOUT_MS,
+  // Connection poolers refuse these settings as start-up parameters.
+  onConnect: (client: pg.ClientBase) => client.query(REQUEST_SESSION_SQL),
 };
+
+/**
+ * Replaces Drizzle's pooled transaction, which leaks its client when BEGIN fails. After a query
+ * timeout it also releases the client mid-transaction, so the next COMMIT stores partial writes.
+ */
+function createTransactionRunner(pool: pg.Pool): NodePgDatabase['transaction'] {
+  return async (runQueries, config) => {
+    const client = await pool.connect();
+    let shouldDiscardClient = false;
+    try {
+      return await drizzle({ client, ...DRIZZLE_OPTIONS }).transaction(async (tx) => {
+        try {
+          return await runQueries(tx);
+        } catch (error) {
+          // ROLLBACK would queue behind the stalled query. Disconnecting rolls back too.
+          if (isQueryTimeout(error)) void client.end();
+          throw error;
+        }
+      }, config);
+    } catch (error) {
+      shouldDiscardClient = isDatabaseUnavailable(error);
+      throw error;
+    } finally {
+      client.release(shouldDiscardClient);
+    }
+  };
+}
 
 export function connectDatabase(url: string, options: pg.PoolConfig = {}) {
   const pool = new pg.Pool({
@@ -19,12 +58,11 @@ export function connectDatabase(url: string, options: pg.PoolConfig = {}) {
     keepAlive: true,
     ...options,
   });
-  // A dropped connection emits 'error', which would crash the process without a listener. The pool
-  // discards the client, and any query that was using it rejects on its own.
-  const ignoreError = () => undefined;
-  pool.on('error', ignoreError);
-  pool.on('connect', (client) => client.on('error', ignoreError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  const db = drizzle({ client: pool, ...DRIZZLE_OPTIONS });
+  db.transaction = createTransactionRunner(pool);
+  return db;
 }
 
 export type Database = ReturnType<typeof connectDatabase>;

@@ -7,7 +7,8 @@ import { HttpError } from '../common/http-error';
 
 const VALUE_SCHEMAS: Record<string, z.ZodType> = {
   PgUUID: idSchema,
-  PgTimestamp: instantSchema,
+  // Only the form that `toPage` writes: PostgreSQL refuses large offsets and long fractions.
+  PgTimestamp: z.iso.datetime({ precision: 3 }).pipe(instantSchema),
   PgDateString: dateSchema,
   PgInteger: z.int32(),
   PgBigInt53: z.int(),

@@ -1,7 +1,7 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import { describeError } from '../common/describe-error';
-import { getErrorCode } from './errors';
+import { getErrorCode, ignoreConnectionError } from './errors';
 
 const UNDEFINED_DATABASE_CODE = '3D000';
 
@@ -23,6 +23,7 @@ export async function withConnection<Result>(
   runQueries: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
+  client.on('error', ignoreConnectionError);
   try {
     await client.connect().catch((error: unknown) => {
       throw new Error(
