@@ -84,3 +84,16 @@ test.each([
     expect(response.status).toBe(expectedStatus);
   },
 );
+
+test('writes with an invalid token count towards READS_PER_MINUTE', async () => {
+  const limited = await startServerForTest({ env: { READS_PER_MINUTE: '1' } });
+  const postQuestion = () => limited.guest.post('/v1/questions', {}, { Authorization: 'Bearer x' });
+
+  expect([(await postQuestion()).status, (await postQuestion()).status]).toEqual([401, 429]);
+});
+
+test('a response names the headers that it varies by', async () => {
+  const { headers } = await server.guest.get('/v1/service');
+
+  expect(headers.get('Vary')).toBe('Accept-Encoding, Accept-Language');
+});

@@ -23,7 +23,7 @@ export function createApp({
   settings,
   logger = createLogger(settings.LOG_LEVEL),
 }: AppDependencies) {
-  const facilityCatalog = createFacilityCatalog({ db, clock, settings, logger });
+  const facilityCatalog = createFacilityCatalog({ db, logger });
   const rateLimiter = createRateLimiter(db, settings);
   const services: Services = { db, clock, mailer, settings, logger, rateLimiter, facilityCatalog };
 

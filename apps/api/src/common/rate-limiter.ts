@@ -21,7 +21,7 @@ function throwLimiterError(rejection: unknown): never {
 }
 
 export function createRateLimiter(db: Database, settings: Settings) {
-  const readLimiter = new RateLimiterMemory({ points: settings.READS_PER_MINUTE, duration: 60 });
+  const localLimiter = new RateLimiterMemory({ points: settings.READS_PER_MINUTE, duration: 60 });
   const sharedLimiters = new Map<string, RateLimiterPostgres>();
 
   function getSharedLimiter({ name, points, durationSec }: RateLimit): RateLimiterPostgres {
@@ -41,9 +41,9 @@ export function createRateLimiter(db: Database, settings: Settings) {
   }
 
   return {
-    /** Counts a read in this process. Throws 429 past READS_PER_MINUTE. */
-    async consumeRead(clientAddress: string): Promise<void> {
-      await readLimiter.consume(clientAddress).catch(throwLimiterError);
+    /** Counts a request in this process. Throws 429 past READS_PER_MINUTE. */
+    async consumeLocal(clientAddress: string): Promise<void> {
+      await localLimiter.consume(clientAddress).catch(throwLimiterError);
     },
 
     /** Counts an action across all servers. Throws 429 past the limit. Call outside transactions. */

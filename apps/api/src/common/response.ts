@@ -10,6 +10,7 @@ const MIN_COMPRESSED_LENGTH = 1024;
 const JSON_HEADERS = {
   'Content-Type': 'application/json; charset=utf-8',
   'Cache-Control': 'no-store',
+  Vary: 'Accept-Encoding, Accept-Language',
   'X-Content-Type-Options': 'nosniff',
 };
 

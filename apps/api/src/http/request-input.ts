@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import { HttpError } from '../common/http-error';
 
 const MAX_REPORTED_FIELDS = 20;
+const utf8Decoder = new TextDecoder('utf-8', { fatal: true });
 
 // PostgreSQL cannot store NUL or an unpaired surrogate.
 const UNSTORABLE_PATTERN = /[\0\p{Surrogate}]/u;
@@ -45,9 +46,9 @@ function parsePart(schema: z.ZodType, value: unknown, language: Language): unkno
 
 /** An absent body reads as `{}`, so endpoints whose fields are all optional need none. */
 async function readJsonBody(context: Context): Promise<unknown> {
-  const text = await context.req.text();
+  const bytes = await context.req.arrayBuffer();
   try {
-    return JSON.parse(text || '{}');
+    return JSON.parse(utf8Decoder.decode(bytes) || '{}');
   } catch {
     throw new HttpError(commonErrors.invalid_json);
   }
