@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { createApp } from './app';
 import { systemClock } from './common/clock';
 import { exitWithError } from './common/describe-error';
@@ -10,6 +9,11 @@ import { startHttpServer } from './http/server';
 import { startJobs } from './jobs/start-jobs';
 import { loadStarterContent } from './modules/starter-content/starter-content.service';
 
+/** The listeners stay, because `npm start` forwards a signal that its child also receives directly. */
+function waitForStopSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
+
 async function runServer(): Promise<void> {
   const settings = parseSettings(process.env);
   await migrateDatabase(settings.DATABASE_URL);
@@ -19,7 +23,7 @@ async function runServer(): Promise<void> {
   await loadStarterContent(app.services);
   await app.start();
   const jobs = await startJobs(app.services);
-  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  const stopSignal = waitForStopSignal();
   const server = await startHttpServer(app.hono.fetch, settings.PORT, settings.HOST);
   app.services.logger.info({ port: server.port }, 'listening');
 
@@ -31,3 +35,5 @@ async function runServer(): Promise<void> {
 }
 
 await runServer().catch(exitWithError);
+// A socket to a stalled database never finishes closing, and would keep the process alive.
+process.exit(0);

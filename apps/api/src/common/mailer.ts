@@ -11,19 +11,15 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
-const SMTP_TIMEOUT_MS = 5000;
+// Covers the whole delivery. Nodemailer's socket timeout restarts with every byte received.
+const SEND_TIMEOUT_MS = 8000;
 
 export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
-  const transport = createTransport({
-    url: settings.SMTP_URL,
-    dnsTimeout: SMTP_TIMEOUT_MS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  const transport = createTransport(settings.SMTP_URL);
   return {
     async send(mail) {
-      await transport.sendMail({ from: settings.MAIL_FROM, ...mail });
+      const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
+      await transport.sendMail({ from: settings.MAIL_FROM, ...mail, signal });
     },
   };
 }
