@@ -39,7 +39,10 @@ export const accountEndpoints = {
     path: '/v1/me/export',
     summary: 'Get everything stored about the signed-in user',
     access: 'member',
-    response: z.looseObject({ exportedAt: z.iso.datetime(), profile: userSchema }),
+    response: z.looseObject({
+      exportedAt: z.iso.datetime(),
+      profile: userSchema.extend({ consentedAt: z.iso.datetime().nullable() }),
+    }),
   }),
   requestDeletion: defineEndpoint({
     method: 'POST',

@@ -18,7 +18,7 @@ export async function exportUserData({ db, clock, rateLimiter }: Services, user:
     .where(eq(users.id, user.id));
   return {
     exportedAt: clock.now().toISOString(),
-    profile: { ...user, ...consent },
+    profile: { ...user, consentedAt: consent?.consentedAt?.toISOString() ?? null },
     doctorApplication: await findApplication(db, user.id),
     notifications: await exportNotifications(db, user.id),
     ...(await exportQuestionData(db, user.id)),
