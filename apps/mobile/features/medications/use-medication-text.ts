@@ -41,7 +41,8 @@ export function useMedicationText() {
           daysOfWeek.length === ALL_WEEKDAYS.length
             ? t('schedule.everyDay')
             : daysOfWeek.map((weekday) => formatWeekday(weekday, language)).join(', '),
-        times: times.map(formatTime).join(', '),
+        // A no-break space keeps the day period on the same line as its hour.
+        times: times.map((time) => formatTime(time).replace(' ', '\u00a0')).join(', '),
       }),
     describePeriod: ({ startDate, endDate }: Schedule) => {
       const start = formatDate(startDate, language);
