@@ -55,7 +55,8 @@ test('unsaved text survives a refresh and an expired session', async ({ page, se
   await page.getByLabel('Cost in points').fill('10');
   await page.getByLabel('Stock').fill('5');
   server.clock.advanceTime(91 * DAY_MS);
-  await getButton(page, 'Save').click();
+  // A key press, unlike a click, also works if a background poll finds the expiry first.
+  await page.keyboard.press('Enter');
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await submitConsoleCode(page, server, operator.email);
   await getButton(page, 'Save').click();

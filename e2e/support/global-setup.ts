@@ -13,7 +13,7 @@ export function exportPreview() {
 function buildForProduction() {
   execSync('npm run build -- --output-logs errors-only', {
     cwd: new URL('../..', import.meta.url),
-    stdio: ['ignore', process.stderr, 'inherit'],
+    stdio: 'inherit',
   });
 }
 

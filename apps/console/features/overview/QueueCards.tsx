@@ -36,7 +36,7 @@ function QueueCard({ card, count }: { card: (typeof CARDS)[number]; count: numbe
   return (
     <Link
       href={card.href}
-      className={`${CARD_CLASSES} flex items-start gap-3 p-3.5 transition-colors hover:border-brand md:items-center`}
+      className={`${CARD_CLASSES} flex items-start gap-3 p-3.5 transition-colors only:col-span-full hover:border-brand md:items-center`}
     >
       <IconTile icon={card.icon} tone={count > 0 ? card.tone : 'neutral'} />
       <span className="min-w-0">

@@ -1,10 +1,11 @@
 import {
   facilityEditSchema,
   facilityStaffEndpoints,
+  type FacilityEdit,
   type StaffFacility,
 } from '@salpim/contract/facilities-staff';
 import { SCREENINGS, type Screening } from '@salpim/domain/facility';
-import { get, useFormState, useWatch } from 'react-hook-form';
+import { useFormState, useWatch, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldError } from '../../components/form/Field';
 import { FormDialog } from '../../components/form/FormDialog';
@@ -96,7 +97,9 @@ export function PlaceDialog({ facility, onSaved, onClose }: PlaceDialogProps) {
       <OverrideSection {...getSectionProps('schedule', schedule)}>
         <ScheduleEditor
           schedule={{ ...facility, ...schedule }}
-          getError={(path) => get<string | undefined>(errors, `schedule.${path}.message`)}
+          getError={(path) =>
+            form.getFieldState(`schedule.${path}` as Path<FacilityEdit>).error?.message
+          }
           onChange={(nextSchedule) => setValue('schedule', nextSchedule, setOptions)}
         />
       </OverrideSection>
