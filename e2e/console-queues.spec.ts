@@ -61,6 +61,21 @@ test('Ctrl+Enter waits for the last Hangul syllable to be committed', async ({ p
   expect(await listOwnAnswers(doctor)).toMatchObject([{ body: `${ANSWER_BODY}요` }]);
 });
 
+test('a correction continues from the end of the answer', async ({ page, server }) => {
+  const { doctor } = await createAnsweredQuestion(server);
+  await signInToConsole(page, server, doctor);
+  await page.goto('/console/inbox/?tab=mine');
+  await expect(page.getByLabel('Your answer')).toBeFocused();
+
+  await page.keyboard.insertText(' Avoid hot showers.');
+  await page.keyboard.press('Control+Enter');
+
+  await expect(page.getByText('Answer corrected')).toBeVisible();
+  expect(await listOwnAnswers(doctor)).toMatchObject([
+    { body: `${ANSWER_BODY} Avoid hot showers.` },
+  ]);
+});
+
 test('an unsent answer survives a refresh after a colleague answers first', async ({
   page,
   server,

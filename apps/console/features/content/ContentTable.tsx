@@ -78,7 +78,7 @@ export function ContentTable<Item extends ContentItem>({
         {
           header: t(`kinds.${kind}.titleColumn`),
           renderCell: renderHeading,
-          className: 'md:w-2/5',
+          className: columns.length > 1 ? 'md:w-2/5' : 'md:w-3/5',
         },
         ...columns,
         { header: t('common:status'), renderCell: (item) => <StateBadges item={item} /> },

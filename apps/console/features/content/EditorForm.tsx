@@ -1,10 +1,11 @@
 import type { ContentStatus } from '@salpim/contract/content';
-import { useRef, type BaseSyntheticEvent } from 'react';
+import { useEffect, useEffectEvent, useRef, type BaseSyntheticEvent } from 'react';
 import { FormProvider, type DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
 import { Form } from '../../components/form/Form';
 import { Button } from '../../components/ui/Button';
+import { readDraft } from '../../lib/drafts';
 import { useApiForm } from '../../lib/forms';
 import { confirmAction } from '../../store/confirmation';
 import { DeleteButton } from './DeleteButton';
@@ -45,6 +46,12 @@ export function EditorForm<Item extends ContentItem, Values extends EditorValues
     },
   });
 
+  // A form without unsaved changes follows another editor's save.
+  const showLatestVersion = useEffectEvent(() => {
+    if (readDraft(draftKey) === undefined) form.reset(toFormValues(item));
+  });
+  useEffect(() => showLatestVersion(), [item?.version]);
+
   function saveAs(requestedStatus: ContentStatus, event?: BaseSyntheticEvent) {
     requestedStatusRef.current = requestedStatus;
     form.submit(event);
@@ -69,10 +76,11 @@ export function EditorForm<Item extends ContentItem, Values extends EditorValues
           definition={definition}
           isModelWritten={item?.isModelWritten ?? false}
           isDisabled={form.isPending}
+          draftKey={draftKey}
         />
         <fieldset
           disabled={form.isPending}
-          className="sticky bottom-3 z-10 flex min-w-0 flex-wrap items-center justify-end gap-2 rounded-2xl border bg-surface p-2.5 shadow-floating"
+          className="sticky bottom-0 z-10 -mx-4 -mb-20 flex min-w-0 flex-wrap items-center justify-end gap-2 border-y bg-surface px-4 py-3 lg:-mx-8 lg:-mb-8 lg:px-8"
         >
           {item && <DeleteButton kind={kind} item={item} draftKey={draftKey} />}
           {form.formState.isDirty && (

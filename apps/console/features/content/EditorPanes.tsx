@@ -16,16 +16,18 @@ interface EditorPanesProps<Item, Values, Body> {
   definition: EditorDefinition<Item, Values, Body>;
   isModelWritten: boolean;
   isDisabled: boolean;
+  draftKey: string;
 }
 
 export function EditorPanes<Item, Values extends EditorValues, Body>({
   definition: { TextFields, DetailFields, Preview },
   isModelWritten,
   isDisabled,
+  draftKey,
 }: EditorPanesProps<Item, Values, Body>) {
   const { t } = useTranslation('content');
   const { control, formState } = useFormContext<EditorValues>();
-  const [language, setLanguage] = useEditedLanguage();
+  const [language, setLanguage] = useEditedLanguage(draftKey);
   const languageControl = (
     <SegmentedControl
       label={t('language')}

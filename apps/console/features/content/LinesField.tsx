@@ -32,6 +32,7 @@ export function LinesField({ name, label, hint }: LinesFieldProps) {
         <TextArea
           {...controlProps}
           {...field}
+          className="field-sizing-content min-h-24"
           value={field.value.join('\n')}
           onChange={({ target }) =>
             field.onChange(target.value === '' ? [] : target.value.split('\n'))

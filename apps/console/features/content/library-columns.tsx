@@ -1,14 +1,15 @@
 import { articleStaffEndpoints, type ContentListItem } from '@salpim/contract/library-staff';
 import { formatDuration } from '@salpim/domain/duration';
+import { Star } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import type { Column } from '../../components/table/Table';
-import { Checkbox } from '../../components/ui/Checkbox';
+import { IconButton } from '../../components/ui/Button';
 import { callApi } from '../../lib/api';
 import { useFormatters } from '../../lib/format';
 import { useApiAction } from '../../lib/queries';
 import type { LibraryKind } from './kinds';
 
-function FeaturedCheckbox({ article }: { article: ContentListItem }) {
+function FeaturedToggle({ article }: { article: ContentListItem }) {
   const { t } = useTranslation(['content', 'common']);
   const { id, version, title } = article;
   const action = useApiAction({
@@ -17,15 +18,14 @@ function FeaturedCheckbox({ article }: { article: ContentListItem }) {
     successMessage: t('common:saved'),
   });
   return (
-    <div className="flex max-md:-my-3">
-      <Checkbox
-        isLabelHidden
-        label={t('article.featureItem', { title })}
-        checked={Boolean(article.featured)}
-        disabled={action.isPending}
-        onChange={(featured) => action.mutate(featured)}
-      />
-    </div>
+    <IconButton
+      icon={Star}
+      label={t('article.featureItem', { title })}
+      aria-pressed={article.featured}
+      disabled={action.isPending}
+      className="-my-3 -ml-3 align-middle aria-pressed:*:fill-brand aria-pressed:*:text-brand md:ml-0"
+      onClick={() => action.mutate(!article.featured)}
+    />
   );
 }
 
@@ -34,7 +34,7 @@ export function useLibraryColumns(kind: LibraryKind): Column<ContentListItem>[] 
   const { formatDate } = useFormatters();
   const kindColumns: Record<LibraryKind, Column<ContentListItem>[]> = {
     articles: [
-      { header: t('article.featured'), renderCell: (item) => <FeaturedCheckbox article={item} /> },
+      { header: t('article.featured'), renderCell: (item) => <FeaturedToggle article={item} /> },
     ],
     videos: [
       { header: t('video.length'), renderCell: (item) => formatDuration(item.durationSec ?? 0) },

@@ -1,6 +1,7 @@
 import { LANGUAGES, type Language } from '@salpim/domain/language';
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { readDraft } from '../../lib/drafts';
 import { getLanguage } from '../../lib/i18n';
 import { listWrittenLanguages, type EditorValues } from './form-values';
 
@@ -12,11 +13,13 @@ function getInitialLanguage(writtenLanguages: Language[]): Language {
 }
 
 /** The language whose fields are shown. A refused submit switches to the one with errors. */
-export function useEditedLanguage() {
+export function useEditedLanguage(draftKey: string) {
   const { getValues, formState } = useFormContext<EditorValues<object>>();
   const { errors, submitCount } = formState;
   const [language, setLanguage] = useState(() =>
-    getInitialLanguage(listWrittenLanguages(getValues('translations'))),
+    getInitialLanguage(
+      listWrittenLanguages((readDraft<EditorValues>(draftKey) ?? getValues()).translations),
+    ),
   );
   const [handledSubmitCount, setHandledSubmitCount] = useState(submitCount);
 

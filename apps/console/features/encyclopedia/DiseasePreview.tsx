@@ -29,8 +29,6 @@ export function DiseasePreview({ values, language }: PreviewProps<DiseaseValues>
       <MarkdownText>{overview}</MarkdownText>
       <h4 className={HEADING_CLASSES}>{t('disease.symptoms')}</h4>
       <LabelChips labels={symptoms} />
-      <h4 className={HEADING_CLASSES}>{t('disease.care')}</h4>
-      <MarkdownText>{care}</MarkdownText>
       {levels.length > 0 && <h4 className={HEADING_CLASSES}>{t('disease.seekCare')}</h4>}
       {levels.map(({ level, tone }) => (
         <div key={level} className={`space-y-1 rounded-2xl p-4 ${TONE_CLASSES[tone]}`}>
@@ -42,6 +40,8 @@ export function DiseasePreview({ values, language }: PreviewProps<DiseaseValues>
           </ul>
         </div>
       ))}
+      <h4 className={HEADING_CLASSES}>{t('disease.care')}</h4>
+      <MarkdownText>{care}</MarkdownText>
     </>
   );
 }

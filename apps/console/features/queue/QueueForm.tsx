@@ -35,7 +35,9 @@ export function QueueForm({ form, submitLabel, children }: QueueFormProps) {
   // At phone width, the on-screen keyboard would cover the text that is to be read first.
   useLayoutEffect(() => {
     if (!hasTwoPanes || document.activeElement?.matches(ACTIVE_FILTER_SELECTOR)) return;
-    formRef.current?.querySelector('textarea')?.focus({ preventScroll: true });
+    const textArea = formRef.current?.querySelector('textarea');
+    textArea?.setSelectionRange(textArea.value.length, textArea.value.length);
+    textArea?.focus({ preventScroll: true });
   }, [hasTwoPanes]);
 
   function handleKeyDown(event: KeyboardEvent) {
