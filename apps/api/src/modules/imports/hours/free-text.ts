@@ -4,8 +4,9 @@ import { HOUR, MIDNIGHT, NOON, type MinuteRange } from './day-hours';
 // Bounds the work of every pattern below.
 const MAX_TEXT_LENGTH = 200;
 
-const MERIDIEM = '(?:오전|오후|낮|정오|저녁|밤|am|pm)?';
-const TIME = String.raw`${MERIDIEM}(\d{1,2})(?:[시:;.,]{0,2}(\d\d|반)|시0)?[시분]{0,2}(?:am|pm)?`;
+const MERIDIEM = '(오전|오후|낮|정오|저녁|밤|am|pm)?';
+const TIME = String.raw`${MERIDIEM}(\d{1,2})(?:[시:;.,]{0,2}(\d\d|반)|시0)?[시분]{0,2}(am|pm)?`;
+const TIME_GROUP_COUNT = 4;
 const RANGE = String.raw`(?<!\d)${TIME}(?:[-~∼〜–—_]|부터|에서){1,3}${TIME}(?!\d)`;
 const RANGE_PATTERN = new RegExp(RANGE, 'g');
 
@@ -13,17 +14,29 @@ function compactText(text: string): string {
   return toSearchKey(text.slice(0, MAX_TEXT_LENGTH).normalize('NFKC'));
 }
 
-/** Reads the capture groups of TIME. Hours 1 to 6 are in the afternoon. NaN if invalid. */
-function toMinutes([hourText, minuteText = '0']: (string | undefined)[]): number {
-  const hour = Number(hourText);
+/** Hours 1 to 6 are in the afternoon even when `meridiem` is absent. */
+function toHourOfDay(hour: number, meridiem = ''): number {
+  const isEvening = ['저녁', '밤'].includes(meridiem);
+  if (hour === 12) return isEvening ? 24 : 12;
+  if (hour === 0 || hour > 12) return hour;
+  // "밤 1시" is on the next day, which a note's range cannot hold.
+  if (meridiem === '밤' && hour < 6) return NaN;
+  return isEvening || ['오후', 'pm'].includes(meridiem) || hour <= 6 ? hour + 12 : hour;
+}
+
+/** Reads the capture groups of TIME. NaN if invalid. */
+function toMinutes([prefix, hourText, minuteText = '0', suffix]: (string | undefined)[]): number {
   const minute = minuteText === '반' ? 30 : Number(minuteText);
   if (minute >= HOUR) return NaN;
-  return hour * HOUR + minute + (hour >= 1 && hour <= 6 ? NOON : 0);
+  return toHourOfDay(Number(hourText), prefix ?? suffix) * HOUR + minute;
 }
 
 function listRanges(text: string): MinuteRange[] {
   return [...text.matchAll(RANGE_PATTERN)]
-    .map((match) => ({ start: toMinutes(match.slice(1)), end: toMinutes(match.slice(3)) }))
+    .map((match) => ({
+      start: toMinutes(match.slice(1)),
+      end: toMinutes(match.slice(1 + TIME_GROUP_COUNT)),
+    }))
     .filter(({ start, end }) => start < end && end <= MIDNIGHT);
 }
 

@@ -20,6 +20,7 @@ interface HiraHoursCells {
 }
 
 const SAME_AS_WEEKDAYS_PATTERN = /^(평일과? ?)?(동일|같음)$|^상동$/;
+const LEADING_DAY_PATTERN = /^(매주|법정)? ?(일요일|공휴일)/;
 
 function readDay(open: string, close: string, addNote: AddNote): DayHours {
   const day = parseHiraDay(open, close);
@@ -45,14 +46,30 @@ function splitAtLunch(range: MinuteRange, lunch: MinuteRange | undefined): Minut
   ];
 }
 
+/** Some facilities describe holidays in the Sunday column, and Sundays in the holiday column. */
+function readClosureNote(text: string, dayName: '일요일' | '공휴일'): ClosureNote {
+  const isAboutOtherDay = LEADING_DAY_PATTERN.test(text) && !text.includes(dayName);
+  return parseClosureNote(isAboutOtherDay ? '' : text);
+}
+
+/** Narrows listed hours to the times in `note`, unless the two do not overlap. */
+function limitToNote(range: MinuteRange, note: ClosureNote): MinuteRange {
+  const limited = { start: range.start, end: range.end };
+  if (note.kind === 'openUntil') limited.end = Math.min(range.end, note.end);
+  if (note.kind === 'openBetween') {
+    limited.start = Math.max(range.start, note.range.start);
+    limited.end = Math.min(range.end, note.range.end);
+  }
+  return limited.start < limited.end ? limited : range;
+}
+
 function resolveSunday(listed: DayRanges, note: ClosureNote): DayRanges {
   if (note.kind === 'blank') return listed;
   if (note.kind === 'closed') return [];
   if (note.kind === 'someWeeks') return null;
   const range = listed?.[0];
   if (!range) return note.kind === 'openBetween' ? [note.range] : null;
-  const closesEarlier = note.kind === 'openUntil' && note.end > range.start && note.end < range.end;
-  return [closesEarlier ? { start: range.start, end: note.end } : range];
+  return [limitToNote(range, note)];
 }
 
 function resolveHoliday(week: DayRanges[], note: ClosureNote): DayRanges {
@@ -81,7 +98,7 @@ export function readHiraHours(cells: HiraHoursCells, addNote: AddNote): HoursVal
     ? weekdayLunch
     : readLunch(cells.saturdayLunch, addNote);
 
-  const sundayNote = parseClosureNote(cells.sundayNote);
+  const sundayNote = readClosureNote(cells.sundayNote, '일요일');
   const hasSundayHours = Boolean(listedWeek[SUNDAY]?.length);
   if (hasSundayHours && sundayNote.kind === 'closed') addNote('sunday_note_conflict');
   const isOpenByNote = ['open', 'openUntil', 'openBetween'].includes(sundayNote.kind);
@@ -104,6 +121,6 @@ export function readHiraHours(cells: HiraHoursCells, addNote: AddNote): HoursVal
     const lunch = weekday === SATURDAY ? saturdayLunch : weekdayLunch;
     return ranges?.flatMap((range) => splitAtLunch(range, lunch)) ?? null;
   });
-  const holiday = resolveHoliday(week, parseClosureNote(cells.holidayNote));
+  const holiday = resolveHoliday(week, readClosureNote(cells.holidayNote, '공휴일'));
   return { ...details, schedule: buildSchedule(week, holiday) };
 }

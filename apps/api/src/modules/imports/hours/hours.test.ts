@@ -119,6 +119,38 @@ describe('a week of HIRA hours', () => {
     expect(readWeek({ days: { 2: ['93', '630'] } }).schedule.unknownWeekdays).toEqual([2]);
   });
 
+  test.each([
+    ['오전 9시 ~ 밤 12시', ['09:00-24:00']],
+    ['오전 9시 ~ 오후 9시', ['09:00-21:00']],
+    ['9am~7pm', ['09:00-19:00']],
+    ['저녁 7시 ~ 12시', []],
+    ['오후 8시 ~ 24시', []],
+  ])('the evening in the Sunday note %j gives %j', (sundayNote, expected) => {
+    expect(listRanges(readWeek({ sundayNote }), 0)).toEqual(expected);
+  });
+
+  test.each(['밤 12시까지', '밤 1시까지'])(
+    'the note %j does not end Sunday at midday',
+    (sundayNote) => {
+      expect(listRanges(readWeek({ sundayNote, days: { 0: ['900', '2400'] } }), 0)).toEqual([
+        '09:00-24:00',
+      ]);
+    },
+  );
+
+  test('a range in the Sunday note narrows the listed hours', () => {
+    const hours = readWeek({ sundayNote: '10시~1시 진료', days: { 0: ['900', '1800'] } });
+    expect(listRanges(hours, 0)).toEqual(['10:00-13:00']);
+  });
+
+  test('a note about holidays in the Sunday column does not open Sunday', () => {
+    expect(readWeek({ sundayNote: '공휴일 진료' }).sundayOpen).toBe(false);
+  });
+
+  test('a note about Sundays in the holiday column leaves holidays unlisted', () => {
+    expect(readWeek({ holidayNote: '매주 일요일 휴진' }).schedule.holidayHours).toBeNull();
+  });
+
   test('a note that says closed overrides Sunday hours', () => {
     const hours = readWeek({ sundayNote: '휴진', days: { 0: ['900', '1300'] } });
     expect([hours.sundayOpen, listRanges(hours, 0)]).toEqual([false, []]);
