@@ -98,7 +98,7 @@ const facilitySearchResponseSchema = z.object({
   unlistedHoursCount: z.int(),
   /** The specialty that `q` names, directly or through a disease. */
   matchedSpecialty: specialtySchema.nullable(),
-  /** The areas and stations that `q` names exactly. The search does not move to them. */
+  /** The areas and stations that `q` names exactly, best first. */
   matchedAreas: z.array(areaSchema),
   /** When `items` is empty: the nearest facilities in the country with `q` in their name. */
   fartherItems: z.array(facilityResultSchema),

@@ -1,7 +1,7 @@
 import { FACILITY_KINDS, SCREENINGS } from '@salpim/domain/facility';
 import { z } from 'zod';
-import { createQueryListSchema, createQueryNumberSchema } from './query-values';
-import { flagSchema, instantSchema, searchTextSchema, specialtySchema } from './schemas';
+import { createQueryListSchema, createQueryNumberSchema, queryInstantSchema } from './query-values';
+import { flagSchema, searchTextSchema, specialtySchema } from './schemas';
 import { withMessage } from './validation';
 
 export const RADIUS_KM = { min: 1, max: 20, default: 3 } as const;
@@ -44,10 +44,11 @@ export const facilitySearchQuerySchema = z
     ),
     /** Replaces `radiusKm`. Distances are still measured from the centre. */
     bbox: boundingBoxSchema.optional(),
+    /** With no centre or `bbox`, an area or station named here becomes the centre. */
     q: searchTextSchema.optional(),
     sundayOpen: flagSchema.optional(),
     openNow: flagSchema.optional(),
-    openAt: instantSchema.optional(),
+    openAt: queryInstantSchema.optional(),
     // The remaining filters are ignored when `kind` is pharmacy.
     specialty: specialtySchema.optional(),
     /** A specialist in the searched specialty is on staff; with none searched, any specialist. */

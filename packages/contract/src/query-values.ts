@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { instantSchema } from './schemas';
 
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?(e[+-]?\d+)?$/;
 
@@ -17,3 +18,12 @@ export function createQueryListSchema<List extends z.ZodType>(schema: List) {
     schema,
   );
 }
+
+/** An ISO instant in a query string. Seconds are optional, and an unescaped "+" arrives as a space. */
+export const queryInstantSchema = z
+  .string()
+  .overwrite((text) =>
+    text.replace(/ (?=\d\d:\d\d$)/, '+').replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'),
+  )
+  .pipe(instantSchema)
+  .meta({ format: 'date-time' });

@@ -1,3 +1,4 @@
+import type { Area } from '@salpim/contract/facilities';
 import { MAX_FACILITY_RESULTS, type FacilitySearchQuery } from '@salpim/contract/facility-query';
 import { DEFAULT_CENTER, getBoxCenter, getEnclosingRadiusM } from '@salpim/domain/distance';
 import type { Coordinates } from '@salpim/domain/facility';
@@ -19,16 +20,31 @@ export function getSearchCenter({ lat, lng, bbox }: Partial<FacilitySearchQuery>
   return bbox ? getBoxCenter(bbox) : DEFAULT_CENTER;
 }
 
+/** A query with a position of its own keeps it, so that the user can choose among the areas. */
+function centerOnArea(query: FacilitySearchQuery, area: Area | undefined): FacilitySearchQuery {
+  if (!area || query.lat !== undefined || query.bbox) return query;
+  return {
+    ...query,
+    lat: area.lat,
+    lng: area.lng,
+    q: undefined,
+    specialty: query.specialty ?? area.specialty,
+  };
+}
+
 export function searchFacilities(
   { facilityCatalog, clock }: Services,
-  query: FacilitySearchQuery,
+  requestQuery: FacilitySearchQuery,
   language: Language,
 ): SerializedJson {
-  const { q, kind, bbox } = query;
   const snapshot = facilityCatalog.getSnapshot();
   const { index, terms, holidays } = snapshot;
-  const name = q ? parseNamePattern(q) : undefined;
+  const { q, kind, bbox } = requestQuery;
   const textSpecialty = q && kind !== 'pharmacy' ? terms.findSpecialty(q) : undefined;
+  const matchedAreas = q ? findNamedAreas(snapshot, q, language) : [];
+  const query = textSpecialty ? requestQuery : centerOnArea(requestQuery, matchedAreas[0]);
+
+  const name = query.q ? parseNamePattern(query.q) : undefined;
   const tags = listRequiredTags(query, textSpecialty);
   const center = getSearchCenter(query);
   const radiusM = bbox ? getEnclosingRadiusM(center, bbox) : query.radiusKm * 1000;
@@ -48,7 +64,7 @@ export function searchFacilities(
     isTruncated,
     unlistedHoursCount,
     matchedSpecialty: textSpecialty ?? null,
-    matchedAreas: q ? findNamedAreas(snapshot, q, language) : [],
+    matchedAreas,
     fartherItems,
   });
 }

@@ -160,3 +160,18 @@ test.each([
   expect(status).toBe(422);
   expect(Object.keys(body.error.fields)).toContain(field);
 });
+
+test.each([
+  '2027-01-11T09:00:00%2B09:00',
+  '2027-01-11T09:00:00+09:00',
+  '2027-01-11T17:59+09:00',
+  '2027-01-11T00:00Z',
+])('openAt=%s finds a facility that is open on Monday from 09:00 to 18:00', async (openAt) => {
+  await createFacility(server, { name: '평일의원', ...WEEKDAY_SCHEDULE });
+
+  expect(await searchNames(`openAt=${openAt}`)).toEqual(['평일의원']);
+});
+
+test('openAt without an offset is refused', async () => {
+  expect((await search('openAt=2027-01-11T09:00')).error.fields).toHaveProperty('openAt');
+});

@@ -86,6 +86,20 @@ test('a box lists its neighbourhoods and stations', async () => {
   ]);
 });
 
+test.each(['강남역', '역삼동'])(
+  'a search for "%s" with no centre lists the facilities there',
+  async (text) => {
+    expect(await listItems(`/v1/facilities?q=${text}`)).toMatchObject([
+      { address: YEOKSAM.address },
+      { address: YEOKSAM.address },
+    ]);
+  },
+);
+
+test('a search with a centre does not move to the area that its text names', async () => {
+  expect(await listItems('/v1/facilities?q=강남역&lat=35.105&lng=129.026')).toEqual([]);
+});
+
 test('a facility search reports the area and specialty that its text names', async () => {
   const { body } = await server.guest.get('/v1/facilities?q=역삼동 소아과');
 
