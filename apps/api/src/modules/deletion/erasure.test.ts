@@ -2,8 +2,9 @@ import { DAY_MS } from '@salpim/domain/korea-time';
 import { describe, expect, test, vi } from 'vitest';
 import { findTablesContaining, listTables } from '../../../test/database-search';
 import { createActiveMember } from '../../../test/personal-data';
-import { ANSWER_BODY, createAnsweredQuestion } from '../../../test/questions';
+import { ANSWER_BODY, createAnsweredQuestion, createOpenQuestion } from '../../../test/questions';
 import { getMe, refreshSession, requestCode, signIn } from '../../../test/sign-in';
+import { lockTable } from '../../../test/table-lock';
 import { createDoctor, createUser } from '../../../test/users';
 import { startServerForFile } from '../../../test/vitest-server';
 import { hashWithSecret } from '../../common/hash';
@@ -103,4 +104,26 @@ test('a doctor erased by an operator leaves answers and no trace', async () => {
     { body: ANSWER_BODY },
   ]);
   expect(await findTablesContaining(server, [...listIdentifiers(doctor), '독고진'])).toEqual([]);
+});
+
+async function countBlockedQueries() {
+  const { rowCount } = await server.db.$client.query(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}
+
+test("an answer and the erasure of its question's author both succeed when concurrent", async () => {
+  const doctor = await createDoctor(server, { specialty: 'dermatology' });
+  const { author, path } = await createOpenQuestion(server);
+  await author.post('/v1/me/deletion');
+  const answersLock = await lockTable(server, 'answers');
+
+  const answering = doctor.post(`${path}/answers`, { body: ANSWER_BODY });
+  await answersLock.waitForWriter();
+  const erasing = operator.post(`/v1/staff/deletions/${author.id}/erase`);
+  await vi.waitUntil(async () => (await countBlockedQueries()) === 2, { timeout: 40_000 });
+  await answersLock.release();
+
+  expect(await Promise.all([answering, erasing])).toMatchObject([{ status: 201 }, { status: 200 }]);
 });

@@ -100,17 +100,15 @@ export function approveCleanQuestions(
       .where(inArray(questions.id, cleanQuestions))
       .returning({ id: questions.id });
     const approvedIds = approvedRows.map((row) => row.id);
-    if (approvedIds.length > 0) {
-      await recordAuditEntry(
-        tx,
-        approvedIds.map((targetId) => ({
-          actorId: operator.id,
-          action: 'question.approve',
-          targetId,
-          at: now,
-        })),
-      );
-    }
+    await recordAuditEntry(
+      tx,
+      approvedIds.map((targetId) => ({
+        actorId: operator.id,
+        action: 'question.approve',
+        targetId,
+        at: now,
+      })),
+    );
     return { approvedIds, skippedIds: questionIds.filter((id) => !approvedIds.includes(id)) };
   });
 }

@@ -1,16 +1,24 @@
 import { getNextStatus } from '@salpim/domain/question';
-import { and, count, eq, getTableColumns, isNull, min } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, min } from 'drizzle-orm';
 import { requireFound } from '../../common/http-error';
 import type { Executor } from '../../db/client';
 import { getOnlyRow } from '../../db/rows';
 import { answers } from '../../db/schema/answers';
 import { questions } from '../../db/schema/questions';
+import { users } from '../../db/schema/users';
+import { QUESTION_COLUMNS } from './questions.repo';
 
 /** Every change of a question's state or answers takes this lock first. */
 export async function lockQuestion(tx: Executor, questionId: string) {
-  const { searchTokens, ...columns } = getTableColumns(questions);
+  // Erasure locks the author before the question, and a notification needs the author's row.
+  const authorId = tx
+    .select({ id: questions.authorId })
+    .from(questions)
+    .where(eq(questions.id, questionId));
+  await tx.select({ id: users.id }).from(users).where(inArray(users.id, authorId)).for('key share');
+
   const [question] = await tx
-    .select(columns)
+    .select(QUESTION_COLUMNS)
     .from(questions)
     .where(eq(questions.id, questionId))
     .for('no key update');

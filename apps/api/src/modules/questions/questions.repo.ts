@@ -15,7 +15,6 @@ import {
   isNotNull,
   lte,
   not,
-  notExists,
   or,
   sql,
   type SQL,
@@ -28,7 +27,10 @@ import { questions } from '../../db/schema/questions';
 import { users } from '../../db/schema/users';
 import { findTokenMatches } from '../../db/token-search';
 
-const { searchTokens, ...questionColumns } = getTableColumns(questions);
+const { searchTokens, ...otherColumns } = getTableColumns(questions);
+/** Omits `searchTokens`, which is large and only ever filtered on. */
+export const QUESTION_COLUMNS = otherColumns;
+
 const { id, createdAt, answeredAt, priority } = questions;
 
 type QuestionKeyset = ReturnType<
@@ -48,7 +50,7 @@ export const IS_LISTED = and(eq(questions.isPublic, true), isNotNull(answeredAt)
 function selectQuestions(db: Executor) {
   return (
     db
-      .select({ ...questionColumns, authorName: users.nickname })
+      .select({ ...QUESTION_COLUMNS, authorName: users.nickname })
       .from(questions)
       // An anonymous author's nickname is never read, so no response can contain it.
       .leftJoin(users, and(eq(users.id, questions.authorId), not(questions.anonymous)))
@@ -110,7 +112,8 @@ export function matchAnswerableBy(db: Executor, doctorId: string): SQL | undefin
   return and(
     eq(questions.isPublic, true),
     sql`${questions.authorId} is distinct from ${doctorId}`,
-    notExists(ownAnswer),
+    // NOT EXISTS is planned as a join that compares each question with all the doctor's answers.
+    sql`${ownAnswer} is null`,
   );
 }
 
