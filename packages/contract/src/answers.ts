@@ -15,6 +15,9 @@ export const answerInputSchema = z.object({ body: createTextSchema(ANSWER_LENGTH
 
 const evidenceNoteSchema = z.object({
   id: z.string(),
+  answerId: z.string(),
+  /** Null once the editor's account is erased. */
+  editorId: z.string().nullable(),
   text: z.string(),
   references: z.array(z.string()),
   updatedAt: z.iso.datetime(),

@@ -72,6 +72,8 @@ const diseaseSchema = diseaseSummarySchema.extend({
     today: z.array(z.string()),
     emergency: z.array(z.string()),
   }),
+  relatedArticleIds: z.array(z.string()),
+  relatedVideoIds: z.array(z.string()),
   relatedArticles: z.array(articleSummarySchema),
   relatedVideos: z.array(videoSummarySchema),
   ...provenanceSchema.shape,

@@ -8,7 +8,8 @@ export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email
 
 export const DOCTOR_STATUSES = ['pending', 'verified', 'refused', 'revoked'] as const;
 
-export const doctorProfileSchema = z.object({
+const doctorProfileSchema = z.object({
+  userId: z.string(),
   realName: z.string(),
   specialty: specialtySchema,
   hospitalId: z.string(),

@@ -20,6 +20,7 @@ export function toUser(
     createdAt: row.createdAt.toISOString(),
     deletionRequestedAt: row.deletionRequestedAt?.toISOString() ?? null,
     doctor: doctor && {
+      userId: doctor.userId,
       realName: doctor.realName,
       specialty: doctor.specialty,
       hospitalId: String(doctor.hospitalId),

@@ -72,6 +72,8 @@ export function toAnswer({ note, ...row }: AnswerRow, viewerId: string | undefin
     editedAt: row.editedAt?.toISOString() ?? null,
     evidenceNote: note && {
       id: note.id,
+      answerId: note.answerId,
+      editorId: note.editorId,
       text: note.text,
       references: note.references,
       updatedAt: note.updatedAt.toISOString(),

@@ -28,6 +28,8 @@ test('a note appears under its answer', async () => {
 
   expect((await server.guest.get(path)).body.answers[0].evidenceNote).toMatchObject({
     ...EVIDENCE_NOTE,
+    answerId: answer.id,
+    editorId: editor.id,
     isOutdated: false,
   });
 });

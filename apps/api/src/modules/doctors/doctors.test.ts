@@ -31,7 +31,7 @@ describe('an application', () => {
   test('leaves the applicant an unverified member', async () => {
     expect(await getMe(applicant)).toMatchObject({
       role: 'member',
-      doctor: { status: 'pending', licenceVerified: false },
+      doctor: { userId: applicant.id, status: 'pending', licenceVerified: false },
     });
   });
 

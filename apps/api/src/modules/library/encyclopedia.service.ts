@@ -86,6 +86,8 @@ export async function getDisease(db: Executor, id: string, language: Language): 
     specialty: row.specialty,
     ...resolveTranslation(row.translations, language),
     ...toProvenance(row),
+    relatedArticleIds: articleRows.map((article) => article.id),
+    relatedVideoIds: videoRows.map((video) => video.id),
     relatedArticles: articleRows.map((article) => toArticleSummary(article, language)),
     relatedVideos: videoRows.map((video) => toVideoSummary(video, language)),
   };

@@ -58,6 +58,7 @@ describe('encyclopedia', () => {
     const { body } = await guest.get(`/v1/diseases/${id}`);
 
     expect(getIds(body.relatedArticles)).toEqual(relatedArticleIds);
+    expect(body.relatedArticleIds).toEqual(relatedArticleIds);
   });
 
   test('a disease has exactly the fields of its contract', async () => {
