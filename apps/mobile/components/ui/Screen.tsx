@@ -11,6 +11,11 @@ import { InputScrollView } from './InputScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './use-refresh-control';
 
+/** A separate component, so that a change of focus does not render the whole header again. */
+function FocusedLightStatusBar() {
+  return useIsFocused() && <StatusBar style="light" />;
+}
+
 interface FixedScreenProps extends ScreenHeaderProps {
   children: ReactNode;
   /** Pinned below the content and above the keyboard. */
@@ -22,11 +27,10 @@ interface FixedScreenProps extends ScreenHeaderProps {
 export function FixedScreen({ children, footer, floatingButton, ...header }: FixedScreenProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const bottomInset = header.isTab ? 0 : insets.bottom;
   return (
     <View style={[styles.fill, { backgroundColor: palette.page, paddingBottom: bottomInset }]}>
-      {header.headerTone === 'solid' && isFocused && <StatusBar style="light" />}
+      {header.headerTone === 'solid' && <FocusedLightStatusBar />}
       {/* Android draws edge to edge, so like iOS it does not resize the window for the keyboard.
           The padding is the overlap with this view, which already ends above the bottom inset. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
