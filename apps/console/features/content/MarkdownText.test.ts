@@ -24,3 +24,11 @@ test.each(['[Open](javascript:void)', '[Open](/console/)', '![Photo](data:image/
     expect(renderMarkdown(source)).toContain(`<p>${source}</p>`);
   },
 );
+
+test('a table renders as a table', () => {
+  expect(renderMarkdown('| Age |\n| - |\n| 40 |')).toContain('<td>40</td>');
+});
+
+test('ranges written with a tilde are not struck through', () => {
+  expect(renderMarkdown('3~4일, 1~2회')).toContain('3~4일, 1~2회');
+});
