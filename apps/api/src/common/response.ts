@@ -36,9 +36,12 @@ export function getRequestLanguage(context: Context): Language {
   return languages.find((language) => language === 'ko' || language === 'en') ?? 'ko';
 }
 
-/** Level 1 is the cheapest. Longer bodies need more for 200 search results to stay under 15 KB. */
+/**
+ * Level 1 is the cheapest. Only bodies about as long as 200 search results get more, to stay under
+ * 15 KB; on a data export, level 9 takes four times as long.
+ */
 function getCompressionLevel(contentLength: number): number {
-  if (contentLength < 64_000) return 1;
+  if (contentLength < 64_000 || contentLength > 150_000) return 1;
   return contentLength < 78_000 ? 6 : 9;
 }
 

@@ -4,6 +4,8 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Executor } from './client';
 
 const SCANNED_ROWS_PER_RESULT = 150;
+// With fewer matches than this among the first rows, the scan is unlikely to fill a page.
+const DENSITY_PROBE = { rowCount: 600, matchCount: 5 };
 
 // Tokens hold only letters, digits, "-" and ":", so quoting needs no escapes.
 const quoteToken = (token: string) => `'${token}'`;
@@ -45,11 +47,17 @@ export async function findTokenMatches(db: Executor, search: TokenSearch): Promi
   if (!tsquery) return sql`false`;
   const order = sql.join(search.orderBy, sql`, `);
 
-  const scanned = await db.execute<{ id: string }>(sql`
+  const scanRows = (rowCount: number, matchCount: number) => sql`
     select id from (
       select ${idColumn} as id, ${tokensColumn} @@ ${tsquery}::tsquery as is_match
-      from ${from} where ${where} order by ${order} limit ${limit * SCANNED_ROWS_PER_RESULT}
-    ) as scanned where is_match limit ${limit}`);
+      from ${from} where ${where} order by ${order} limit ${rowCount}
+    ) as scanned where is_match limit ${matchCount}`;
+
+  // The condition is evaluated once, and the scan is skipped when it is false.
+  const probe = scanRows(DENSITY_PROBE.rowCount, DENSITY_PROBE.matchCount);
+  const scanned = await db.execute<{ id: string }>(sql`
+    select id from (${scanRows(limit * SCANNED_ROWS_PER_RESULT, limit)}) as page
+    where (select count(*) from (${probe}) as probe) = ${DENSITY_PROBE.matchCount}`);
   const scannedIds = scanned.rows.map((row) => row.id);
   if (scannedIds.length === limit) return inArray(idColumn, scannedIds);
 

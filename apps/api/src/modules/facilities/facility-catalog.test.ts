@@ -1,14 +1,21 @@
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { createFacility } from '../../../test/facilities';
+import { createDisease } from '../../../test/library';
 import { startServerForTest } from '../../../test/vitest-server';
 import { replaceDatabaseName, withConnection } from '../../db/provision';
+import { diseases } from '../../db/schema/library';
 import { bumpFacilityRevision } from './facility-revision.service';
 
 const POLL_OPTIONS = { timeout: 30_000 };
 
 async function searchNames(server) {
   return (await server.guest.get('/v1/facilities')).body.items.map((item) => item.name);
+}
+
+async function refreshTerms({ services: { facilityCatalog } }) {
+  await facilityCatalog.refresh();
+  return facilityCatalog.getSnapshot().terms;
 }
 
 function setDatabaseReachable(databaseUrl: string, isReachable: boolean) {
@@ -71,4 +78,21 @@ test('searches see the previous index until a rebuild is complete', async () => 
     await creation;
   });
   expect(await searchNames(server)).toEqual(['옛의원', '새의원']);
+});
+
+test('a refresh keeps the term dictionary while no disease changes', async () => {
+  const server = await startServerForTest();
+  await createDisease(server);
+
+  expect(await refreshTerms(server)).toBe(await refreshTerms(server));
+});
+
+test('a refresh reloads the term dictionary after a disease is updated', async () => {
+  const server = await startServerForTest();
+  const { translations } = await createDisease(server);
+  await refreshTerms(server);
+
+  await server.db.update(diseases).set({ specialty: 'urology' });
+
+  expect((await refreshTerms(server)).findSpecialty(translations.en.name)).toBe('urology');
 });

@@ -5,7 +5,7 @@ import { HttpError } from '../../common/http-error';
 import type { Logger } from '../../common/logger';
 import type { Database } from '../../db/client';
 import { getHolidayDates, loadGazetteHolidays } from '../holidays/holidays.service';
-import { listDiseaseTerms } from '../library/disease-terms.service';
+import { getDiseaseTermsFingerprint, listDiseaseTerms } from '../library/disease-terms.service';
 import { getFacilityRevision } from './facility-revision.service';
 import { buildSearchIndex, type SearchIndex } from './search-index/build-index';
 
@@ -14,6 +14,7 @@ export interface CatalogSnapshot {
   index: SearchIndex;
   holidays: HolidayDates;
   terms: TermDictionary;
+  termsFingerprint: string | null;
 }
 
 const POLL_INTERVAL_MS = 1500;
@@ -39,11 +40,20 @@ export function createFacilityCatalog({ db, logger }: { db: Database; logger: Lo
     return index;
   }
 
+  async function loadTerms() {
+    const termsFingerprint = await getDiseaseTermsFingerprint(db);
+    const terms =
+      termsFingerprint === snapshot?.termsFingerprint
+        ? snapshot.terms
+        : createTermDictionary(await listDiseaseTerms(db));
+    return { terms, termsFingerprint };
+  }
+
   async function replaceSnapshot(): Promise<void> {
     snapshot = {
       index: await loadIndex(),
       holidays: await getHolidayDates(db),
-      terms: createTermDictionary(await listDiseaseTerms(db)),
+      ...(await loadTerms()),
     };
   }
 
