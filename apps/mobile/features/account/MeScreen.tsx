@@ -3,6 +3,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
+import { Deferred } from '../../components/ui/Deferred';
 import { Column } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { requestConfirmation } from '../../store/confirmation';
@@ -58,29 +59,31 @@ export function MeScreen() {
       hero={user ? <UserHero user={user} /> : <GuestHero />}
       onRefresh={refreshUser}
     >
-      {user?.deletionRequestedAt ? (
-        <PendingDeletionCard requestedAt={user.deletionRequestedAt} />
-      ) : (
-        <>
-          {hasWork && <WorkMenu user={user} />}
-          <HealthMenu />
-          <SettingsMenu />
-          {isActive && !hasWork && <WorkMenu user={user} />}
-        </>
-      )}
-      <AboutMenu canExport={isActive} />
-      {user && (
-        <Column>
-          <SignOutButton needsConfirmation={isActive} />
-          {isActive && (
-            <Button
-              variant="dangerTinted"
-              label={t('deletion.title')}
-              onPress={() => router.push('/settings/deletion')}
-            />
-          )}
-        </Column>
-      )}
+      <Deferred>
+        {user?.deletionRequestedAt ? (
+          <PendingDeletionCard requestedAt={user.deletionRequestedAt} />
+        ) : (
+          <>
+            {hasWork && <WorkMenu user={user} />}
+            <HealthMenu />
+            <SettingsMenu />
+            {isActive && !hasWork && <WorkMenu user={user} />}
+          </>
+        )}
+        <AboutMenu canExport={isActive} />
+        {user && (
+          <Column>
+            <SignOutButton needsConfirmation={isActive} />
+            {isActive && (
+              <Button
+                variant="dangerTinted"
+                label={t('deletion.title')}
+                onPress={() => router.push('/settings/deletion')}
+              />
+            )}
+          </Column>
+        )}
+      </Deferred>
     </Screen>
   );
 }

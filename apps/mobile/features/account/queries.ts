@@ -1,5 +1,5 @@
 import { accountEndpoints, type UserUpdate } from '@salpim/contract/account';
-import { useQuery } from '@tanstack/react-query';
+import { hashKey, useQuery } from '@tanstack/react-query';
 import { getDevice } from '../../device/device';
 import { callApi } from '../../lib/api';
 import { keepOffline } from '../../lib/offline-cache';
@@ -12,7 +12,9 @@ export async function refreshUser(): Promise<void> {
   try {
     const user = await callApi(accountEndpoints.getMe);
     // A user that was saved during the request may be newer than this response.
-    await (getSession()?.user === storedUser ? saveUser(user) : refreshUser());
+    if (getSession()?.user !== storedUser) return await refreshUser();
+    // Saving an equal user would render every mounted tab again and rewrite the keychain.
+    if (hashKey([user]) !== hashKey([storedUser])) await saveUser(user);
   } catch {
     // The next return to the foreground or reconnection tries again.
   }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/ui/Button';
+import { Deferred } from '../../components/ui/Deferred';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Layout';
 import { SearchField } from '../../components/ui/SearchField';
@@ -73,7 +74,7 @@ export function FindHeader({ filters, editor, inputRef, isMapAvailable }: FindHe
           isMapAvailable && <ViewToggle />
         )}
       </Row>
-      {!editor.isOpen && <FilterBar />}
+      <Deferred>{!editor.isOpen && <FilterBar />}</Deferred>
       {filters.emergency && (
         <Button
           isCompact

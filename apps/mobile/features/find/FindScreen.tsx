@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, StyleSheet, type TextInput } from 'react-native';
+import { Deferred } from '../../components/ui/Deferred';
 import { getDevice } from '../../device/device';
 import { usePalette } from '../../lib/theme';
 import { useNow } from '../../lib/use-now';
@@ -64,11 +65,13 @@ export function FindScreen() {
         inputRef={inputRef}
         isMapAvailable={isMapAvailable}
       />
-      {editor.isOpen ? (
-        <SearchPanel editor={editor} />
-      ) : (
-        <ResultView results={results} onEnterArea={enterArea} />
-      )}
+      <Deferred>
+        {editor.isOpen ? (
+          <SearchPanel editor={editor} />
+        ) : (
+          <ResultView results={results} onEnterArea={enterArea} />
+        )}
+      </Deferred>
     </KeyboardAvoidingView>
   );
 }

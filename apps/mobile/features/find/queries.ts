@@ -1,8 +1,8 @@
 import { facilityEndpoints, type FacilitySearchResponse } from '@salpim/contract/facilities';
 import { MINUTE_MS } from '@salpim/domain/korea-time';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { focusManager, keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo } from 'react';
 import type { QueryState } from '../../components/ui/QueryView';
 import { useLanguage } from '../../lib/i18n';
 import { createSearchCall } from '../../lib/search-api';
@@ -49,21 +49,33 @@ async function searchFacilities(search: FindSearch, signal: AbortSignal) {
   return response;
 }
 
+/** `refetchInterval` would need `useIsFocused`, which renders the map again on every tab change. */
+function usePollingWhileFocused(refetch: () => unknown, isEnabled: boolean): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled) return;
+      const timer = setInterval(() => {
+        if (focusManager.isFocused()) refetch();
+      }, MINUTE_MS);
+      return () => clearInterval(timer);
+    }, [refetch, isEnabled]),
+  );
+}
+
 export function useFindResults(): FindResults {
   const { filters, center, radiusKm } = useFindStore();
   const search = useMemo(
     () => ({ filters: getApplicableFilters(filters), center, radiusKm }),
     [filters, center, radiusKm],
   );
-  const isFocused = useIsFocused();
   // This key holds the centre, so the query itself must never be kept offline.
   const { data, error, errorUpdateCount, isFetching, isPlaceholderData, refetch } = useQuery({
     queryKey: ['facilities', 'search', search, useLanguage()],
     queryFn: ({ signal }) => searchFacilities(search, signal),
     placeholderData: keepPreviousData,
-    refetchInterval: filters.openNow && isFocused ? MINUTE_MS : false,
   });
   useRefetchOnFocus(refetch);
+  usePollingWhileFocused(refetch, filters.openNow);
 
   // Unlike `error`, this stays set during a retry, so the offline copy stays on screen.
   const hasFailed = errorUpdateCount > 0;

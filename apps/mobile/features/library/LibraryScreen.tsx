@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '../../components/ui/Chip';
+import { Deferred } from '../../components/ui/Deferred';
 import { IconButton } from '../../components/ui/IconButton';
 import { PagedList } from '../../components/ui/PagedList';
 import { FixedScreen } from '../../components/ui/Screen';
@@ -84,9 +85,11 @@ export function LibraryScreen() {
           onChange={(value) => router.setParams({ segment: value })}
         />
       </View>
-      {segment === 'encyclopedia' && <EncyclopediaView />}
-      {segment === 'articles' && <ArticleList />}
-      {segment === 'videos' && <VideoList />}
+      <Deferred>
+        {segment === 'encyclopedia' && <EncyclopediaView />}
+        {segment === 'articles' && <ArticleList />}
+        {segment === 'videos' && <VideoList />}
+      </Deferred>
     </FixedScreen>
   );
 }

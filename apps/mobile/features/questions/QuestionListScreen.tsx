@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
+import { Deferred } from '../../components/ui/Deferred';
 import { FloatingButton } from '../../components/ui/FloatingButton';
 import { Column } from '../../components/ui/Layout';
 import { PagedList } from '../../components/ui/PagedList';
@@ -42,26 +43,35 @@ export function QuestionListScreen() {
       }
       floatingButton={<FloatingButton icon="create" label={t('list.ask')} onPress={openAsk} />}
     >
-      <Column gap="sm" style={styles.filters}>
-        <SearchField label={t('list.search')} value={searchText} onChangeText={setSearchText} />
-        <FilterChips
-          options={SPECIALTIES.map((value) => ({ value, label: SPECIALTY_NAMES[value][language] }))}
-          value={specialty}
-          onChange={setSpecialty}
+      <Deferred>
+        <Column gap="sm" style={styles.filters}>
+          <SearchField label={t('list.search')} value={searchText} onChangeText={setSearchText} />
+          <FilterChips
+            options={SPECIALTIES.map((value) => ({
+              value,
+              label: SPECIALTY_NAMES[value][language],
+            }))}
+            value={specialty}
+            onChange={setSpecialty}
+          />
+        </Column>
+        <PagedList
+          // A new filter starts at the top of its results.
+          key={`${specialty}:${q}`}
+          query={query}
+          header={user?.doctor && !q && <InboxLink />}
+          renderItem={(question) => <QuestionCard question={question} />}
+          empty={
+            q
+              ? { icon: 'search', title: t('list.noMatchTitle'), message: t('list.noMatchMessage') }
+              : {
+                  icon: 'chatbubbles',
+                  title: t('list.emptyTitle'),
+                  message: t('list.emptyMessage'),
+                }
+          }
         />
-      </Column>
-      <PagedList
-        // A new filter starts at the top of its results.
-        key={`${specialty}:${q}`}
-        query={query}
-        header={user?.doctor && !q && <InboxLink />}
-        renderItem={(question) => <QuestionCard question={question} />}
-        empty={
-          q
-            ? { icon: 'search', title: t('list.noMatchTitle'), message: t('list.noMatchMessage') }
-            : { icon: 'chatbubbles', title: t('list.emptyTitle'), message: t('list.emptyMessage') }
-        }
-      />
+      </Deferred>
     </FixedScreen>
   );
 }

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/ui/Icon';
@@ -31,8 +32,47 @@ function TabIcon({ name, isSelected }: { name: TabName; isSelected: boolean }) {
   );
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: TabName;
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton({
+  routeKey,
+  name,
+  isSelected,
+  navigation,
+}: TabButtonProps) {
   const { t } = useTranslation();
+  const label = t(`tabs.${name}`);
+  const openTab = () => {
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(name);
+  };
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={isSelected}
+      onPress={openTab}
+      style={styles.tab}
+    >
+      <TabIcon name={name} isSelected={isSelected} />
+      <Text
+        variant="caption"
+        color={isSelected ? 'brand' : 'textSubtle'}
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const palette = usePalette();
   return (
     <View
@@ -46,36 +86,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         },
       ]}
     >
-      {state.routes.map((route, index) => {
-        const name = route.name as TabName;
-        const isSelected = state.index === index;
-        const label = t(`tabs.${name}`);
-        const openTab = () => {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          if (!isSelected) navigation.navigate(name);
-        };
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            label={label}
-            aria-selected={isSelected}
-            onPress={openTab}
-            style={styles.tab}
-          >
-            <TabIcon name={name} isSelected={isSelected} />
-            <Text
-              variant="caption"
-              color={isSelected ? 'brand' : 'textSubtle'}
-              maxFontSizeMultiplier={1.2}
-              numberOfLines={1}
-              style={styles.label}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          routeKey={route.key}
+          name={route.name as TabName}
+          isSelected={state.index === index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }
