@@ -19,7 +19,7 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
     <Column gap="gutter" align="center" style={styles.container}>
       <IconTile icon={icon} tone={tone} size={72} />
       <Column gap="sm" style={styles.fullWidth}>
-        <Text variant="heading" align="center" role="heading">
+        <Text variant="heading" align="center" role="heading" numberOfLines={4}>
           {title}
         </Text>
         {!!message && (
