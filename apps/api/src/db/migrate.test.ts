@@ -3,7 +3,7 @@ import { generateDrizzleJson, generateMigration } from 'drizzle-kit/api';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../../test/database';
 import { migrateDatabase } from './migrate';
-import { withConnection } from './provision';
+import { replaceDatabaseName, withConnection } from './provision';
 
 const CATALOG_SQL = `
   SELECT concat_ws(' ', table_name, column_name, udt_name, datetime_precision, is_nullable,
@@ -62,4 +62,16 @@ test('servers that start together apply each migration once', async () => {
       'SELECT DISTINCT count(*)::int FROM drizzle.__drizzle_migrations GROUP BY hash',
     ),
   ).toEqual([{ count: 1 }]);
+});
+
+test('a database that is not UTF-8 is refused', async () => {
+  const { name, url, drop } = await createTestDatabase({ migrate: false });
+  await drop();
+  await runSql(
+    replaceDatabaseName(url, 'postgres'),
+    `CREATE DATABASE ${name} ENCODING 'SQL_ASCII' LOCALE 'C' TEMPLATE template0`,
+  );
+  onTestFinished(drop);
+
+  await expect(migrateDatabase(url)).rejects.toThrow('encoding is SQL_ASCII');
 });
