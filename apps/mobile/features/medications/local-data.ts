@@ -14,13 +14,15 @@ export async function flushMedicationChanges(): Promise<boolean> {
   );
 }
 
-/** Removes the medicines, logs and reminders from this phone. Its two switches stay as they are. */
+/**
+ * Removes the account's medicines, logs and reminders, and keeps this phone's two switches. Records
+ * that never joined an account stay, such as those added while its deletion is pending.
+ */
 export async function clearMedicationData(): Promise<void> {
   const userId = getSession()?.user.id;
-  await updateMedicationData(({ settings }) => ({
-    ...EMPTY_DATA,
-    settings: { ...settings, lastResponseId: null },
-  }));
+  await updateMedicationData(({ account, settings }) =>
+    account ? { ...EMPTY_DATA, settings: { ...settings, lastResponseId: null } } : {},
+  );
   if (userId) await removeSuspendedOutbox(userId);
   await refreshReminders();
 }
