@@ -109,7 +109,14 @@ function buildEditingSamples(collection: string, draft, input) {
 
 function buildLibrarySamples(records) {
   const { disease, article, video, draftDisease, draftArticle, draftVideo, leaflet } = records;
-  const { medications, doseLogs, cursor } = records.syncedRecords;
+  const { doseLogs } = records.syncedRecords;
+  // A merge across accounts would return the member's later edit in place of this one.
+  const medications = records.syncedRecords.medications.map((record) => ({
+    ...record,
+    name: 'Aspirin',
+    editedAt: 0,
+  }));
+  const cursor = { medications: 0, doseLogs: 0 };
   return {
     'GET /v1/search': { query: { q: 'knee' } },
     'GET /v1/encyclopedia/{specialty}': { params: { specialty: disease.specialty } },

@@ -1,4 +1,4 @@
-import { compareStrings, isDeepEqual } from './collections';
+import { compareStrings, isDeepEqual } from '../collections';
 import { getDoseKey, mergeMarks, type DoseId, type DoseLog, type Mark } from './dose-log';
 import {
   iterateUnsentLogs,
@@ -19,7 +19,7 @@ import type { SchedulerContext } from './scheduler';
 
 export const SYNC_BATCH_SIZE = { medications: 10, doseLogs: 200 };
 
-export interface StoredMedication {
+interface StoredMedication {
   record: MedicationRecord;
   isUnsent: boolean;
 }
@@ -93,6 +93,14 @@ export function applyServerRecords(replica: Replica, batch: RecordBatch): Replic
     .filter((record) => !isMedication(record))
     .reduce((months, { id }) => removeMedicationLogs(months, id), merged.doseLogs);
   return { ...merged, doseLogs };
+}
+
+/** Puts a medicine that the server once accepted back in the outbox. */
+export function requeueMedication(replica: Replica, medicationId: string): Replica {
+  const stored = replica.medications[medicationId];
+  if (!stored || stored.isUnsent) return replica;
+  const medications = { ...replica.medications, [medicationId]: { ...stored, isUnsent: true } };
+  return { ...replica, medications };
 }
 
 export function updateMarks(

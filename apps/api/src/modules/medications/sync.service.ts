@@ -49,14 +49,16 @@ export function syncMedications(
 
   return db.transaction(async (tx) => {
     const state = await lockSyncState(tx, userId);
+    const now = clock.now().getTime();
     let { version } = state;
     const context: SyncContext = {
       tx,
       userId,
-      now: clock.now().getTime(),
+      now,
       zone: () => request.utcOffsetMinutes,
       hasMoreLogs: request.doseLogs.length === SYNC_BATCH_SIZE.doseLogs,
-      allocateVersion: () => ++version,
+      // Versions follow the clock, so that they pass every phone's cursor after a database restore.
+      allocateVersion: () => (version = Math.max(version + 1, now)),
     };
 
     const { results, rows, deletedRows } = await storeMedications(context, request.medications);

@@ -5,6 +5,7 @@ import {
   EMPTY_REPLICA,
   SYNC_BATCH_SIZE,
 } from '@salpim/domain/medications/replica';
+import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   buildEditedMedication,
@@ -19,6 +20,7 @@ import {
 } from '../../../test/medications';
 import { createUser } from '../../../test/users';
 import { startServerForFile } from '../../../test/vitest-server';
+import { medicationSyncStates } from '../../db/schema/medications';
 import { exportMedicationData } from './personal-data.service';
 
 const server = await startServerForFile();
@@ -63,6 +65,16 @@ describe('reading changes', () => {
     await postSync(user, { doseLogs: [log] });
 
     expect(await postSync(user, { cursor })).toMatchObject({ medications: [], doseLogs: [log] });
+  });
+
+  test('a cursor from before a database restore still returns later changes', async () => {
+    const { cursor } = await postSync(user, { medications: [medication] });
+    await server.db.delete(medicationSyncStates).where(eq(medicationSyncStates.userId, user.id));
+    server.clock.advanceTime(1000);
+
+    await postSync(user, { medications: [tombstone] });
+
+    expect((await postSync(user, { cursor })).medications).toEqual([tombstone]);
   });
 
   test('a repeated request changes nothing', async () => {

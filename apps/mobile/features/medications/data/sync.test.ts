@@ -24,9 +24,9 @@ const TODAY = '2027-03-01';
 
 beforeEach(installApp);
 
-function signIn(id: string) {
+function signIn(id: string, deletionRequestedAt: string | null = null) {
   return runAction(
-    saveSession({ accessToken: id, refreshToken: id, user: { id, deletionRequestedAt: null } }),
+    saveSession({ accessToken: id, refreshToken: id, user: { id, deletionRequestedAt } }),
   );
 }
 
@@ -189,6 +189,40 @@ describe('with a synced medicine', () => {
     stubLostReplies();
 
     await startApp();
+
+    expect(advanceTo('2027-03-07T23:00')).toHaveLength(7);
+  });
+
+  test('a medicine that the server has lost is sent again with its next dose', async () => {
+    let hasMedication = false;
+    stubServer(({ medications, doseLogs }) => {
+      hasMedication ||= medications.length > 0;
+      const logResult = hasMedication ? 'accepted' : 'unknown_medication';
+      return {
+        results: {
+          medications: medications.map(() => 'accepted'),
+          doseLogs: doseLogs.map(() => logResult),
+        },
+      };
+    });
+
+    await runAction(takeDoses(listDayDoses(TODAY)));
+
+    expect(await flushMedicationChanges()).toBe(true);
+  });
+
+  test('clearing local data cancels the alerts', async () => {
+    await runAction(clearMedicationData());
+
+    expect(advanceTo('2027-03-10T00:00')).toEqual([]);
+  });
+
+  test('a medicine added while deletion is pending survives the next clearing', async () => {
+    await signIn('first', '2027-03-01T00:00:00Z');
+    await runAction(clearMedicationData());
+    await saveMedicine();
+
+    await runAction(clearMedicationData());
 
     expect(advanceTo('2027-03-07T23:00')).toHaveLength(7);
   });

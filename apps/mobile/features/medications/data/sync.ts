@@ -6,6 +6,7 @@ import {
   applyServerRecords,
   isBatchEmpty,
   readOutbox,
+  requeueMedication,
   type RecordBatch,
   type Replica,
 } from '@salpim/domain/medications/replica';
@@ -31,7 +32,14 @@ function applyResponse(replica: Replica, sent: RecordBatch, response: SyncRespon
     medications: sent.medications.filter((_, index) => results.medications[index] === 'accepted'),
     doseLogs: sent.doseLogs.filter((_, index) => results.doseLogs[index] === 'accepted'),
   };
-  const merged = applyServerRecords(applyServerRecords(replica, accepted), response);
+  // A server that was restored from a backup has lost the medicines added since.
+  const lostMedicationIds = sent.doseLogs
+    .filter((_, index) => results.doseLogs[index] === 'unknown_medication')
+    .map((log) => log.medicationId);
+  const merged = lostMedicationIds.reduce(
+    requeueMedication,
+    applyServerRecords(applyServerRecords(replica, accepted), response),
+  );
 
   // A log in the future by both clocks was made under a wrong one, and would silence a real dose.
   const today = toLocalDate(Date.now(), phoneTimeZone);
