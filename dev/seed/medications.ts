@@ -15,13 +15,13 @@ import {
   type TimeZone,
 } from '@salpim/domain/medications/local-time';
 import {
-  ALL_WEEKDAYS,
   createMedication,
   type Medication,
   type MedicationDetails,
 } from '@salpim/domain/medications/medication';
 import type { RecordBatch } from '@salpim/domain/medications/replica';
 import { listDoses } from '@salpim/domain/medications/scheduler';
+import { WEEKDAYS } from '@salpim/domain/opening-hours';
 import { eq } from 'drizzle-orm';
 import { TEST_ACCOUNTS } from '../test-accounts';
 
@@ -56,7 +56,7 @@ function createSampleMedications(addedAt: number): Medication[] {
     { name: '아토르바스타틴', doseText: '자기 전 1정', times: ['22:00'] },
   ];
   const recurrence = {
-    daysOfWeek: ALL_WEEKDAYS,
+    daysOfWeek: WEEKDAYS,
     startDate: toLocalDate(addedAt, zone),
     endDate: null,
   };

@@ -30,7 +30,6 @@ import { quizRoutes } from './modules/quiz/quiz.routes';
 import { quizStaffRoutes } from './modules/quiz/quiz.staff.routes';
 import { reportRoutes } from './modules/reports/reports.routes';
 import { reportStaffRoutes } from './modules/reports/reports.staff.routes';
-import { searchRoutes } from './modules/search/search.routes';
 
 const moduleRoutes = [
   ...accountRoutes,
@@ -64,7 +63,6 @@ const moduleRoutes = [
   ...quizStaffRoutes,
   ...reportRoutes,
   ...reportStaffRoutes,
-  ...searchRoutes,
 ];
 
 export const routes = [...moduleRoutes, createOpenApiRoute(moduleRoutes)];

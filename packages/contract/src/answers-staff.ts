@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { answerSchema } from './answers';
+import { versionSchema } from './content';
 import { defineEndpoint } from './endpoint';
 import { questionListQuerySchema, questionSchema } from './questions';
 import { createListSchema, createTextSchema, idParamsSchema } from './schemas';
@@ -13,7 +14,7 @@ export const evidenceNoteInputSchema = z.object({
     .min(1)
     .max(10),
   /** The answer's version that the editor read. A correction or another editor's note changes it. */
-  version: z.int32().min(1),
+  version: versionSchema,
 });
 export type EvidenceNoteInput = z.output<typeof evidenceNoteInputSchema>;
 

@@ -32,7 +32,7 @@ export class NetworkError extends Error {
   }
 }
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   getBaseUrl: () => string;
   getLanguage: () => Language;
   getAccessToken?: () => string | null;

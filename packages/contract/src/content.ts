@@ -6,7 +6,7 @@ export const CONTENT_STATUSES = ['draft', 'published'] as const;
 export const contentStatusSchema = z.enum(CONTENT_STATUSES);
 export type ContentStatus = z.output<typeof contentStatusSchema>;
 
-export const REFERENCE_LENGTH = { min: 1, max: 500 };
+const REFERENCE_LENGTH = { min: 1, max: 500 };
 
 /** Each reference reads "Publisher. Title. https://…". */
 export const referencesSchema = z.array(createTextSchema(REFERENCE_LENGTH)).max(20);

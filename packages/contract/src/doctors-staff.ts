@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { versionSchema } from './content';
 import { doctorApplicationSchema } from './doctors';
 import { defineEndpoint } from './endpoint';
 import { defineErrors } from './errors';
@@ -30,7 +31,7 @@ const doctorQuerySchema = pageQuerySchema.extend({
 export type DoctorQuery = z.output<typeof doctorQuerySchema>;
 
 /** `version` is that of the application which the operator reviewed. */
-const decisionSchema = z.object({ version: z.int32().min(1) });
+const decisionSchema = z.object({ version: versionSchema });
 export const reasonedDecisionSchema = decisionSchema.extend({
   reason: createTextSchema({ min: 1, max: 500 }),
 });

@@ -58,7 +58,6 @@ export const facilitySearchQuerySchema = z
     emergency: flagSchema.optional(),
   })
   .refine(isCenterComplete, INCOMPLETE_CENTER);
-export type FacilitySearchInput = z.input<typeof facilitySearchQuerySchema>;
 export type FacilitySearchQuery = z.output<typeof facilitySearchQuerySchema>;
 
 export const nameQuerySchema = z

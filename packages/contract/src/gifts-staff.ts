@@ -13,7 +13,7 @@ import {
 
 export const ORDER_MESSAGE_LENGTH = { min: 1, max: 500 };
 
-export const giftInputSchema = z.object({
+const giftInputSchema = z.object({
   name: createTextSchema({ min: 1, max: 80 }),
   englishName: createTextSchema({ min: 0, max: 80 }).default(''),
   category: z.enum(GIFT_CATEGORIES).default('voucher'),

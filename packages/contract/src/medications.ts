@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import { leafletIdSchema } from './leaflets';
 import { createTextSchema, dateSchema, idSchema, type LengthRange } from './schemas';
-import { withMessage } from './validation';
+import { isStorableText, UNSTORABLE_MESSAGE, withMessage } from './validation';
 
 export const MEDICATION_NAME_LENGTH = { min: 1, max: 200 };
 export const DOSE_TEXT_LENGTH = { min: 0, max: 50 };
@@ -16,13 +16,7 @@ export const MAX_MEDICATION_COUNT = 200;
 
 // Checked here as well as for the whole request, so that it refuses one record and not its batch.
 function createRecordTextSchema(length: LengthRange) {
-  return createTextSchema(length).refine(
-    (text) => !/[\0\ud800-\udfff]/u.test(text),
-    withMessage({
-      ko: '쓸 수 없는 문자가 들어 있어요.',
-      en: 'This contains a character that is not allowed.',
-    }),
-  );
+  return createTextSchema(length).refine(isStorableText, withMessage(UNSTORABLE_MESSAGE));
 }
 
 const hasNoDuplicates = (values: unknown[]) => new Set(values).size === values.length;

@@ -12,7 +12,7 @@ import {
   specialtySchema,
 } from './schemas';
 
-export const REJECTION_REASON_LENGTH = { min: 2, max: 500 };
+const REJECTION_REASON_LENGTH = { min: 2, max: 500 };
 export const rejectionSchema = z.object({ reason: createTextSchema(REJECTION_REASON_LENGTH) });
 
 /** `text.slice(start, end)` is the flagged part. Flags are in order and do not overlap. */

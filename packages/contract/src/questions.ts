@@ -56,7 +56,7 @@ export const questionSchema = z.object({
 });
 export type Question = z.output<typeof questionSchema>;
 
-export const questionSummarySchema = questionSchema.extend({
+const questionSummarySchema = questionSchema.extend({
   firstAnswer: z
     .object({
       doctorName: z.string().nullable(),

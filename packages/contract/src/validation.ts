@@ -60,3 +60,13 @@ function describeIssue(issue: z.core.$ZodRawIssue): LocalizedText {
 export function getParseOptions(language: Language) {
   return { error: (issue: z.core.$ZodRawIssue) => describeIssue(issue)[language] };
 }
+
+/** PostgreSQL cannot store NUL or an unpaired surrogate. */
+export function isStorableText(text: string): boolean {
+  return !/[\0\ud800-\udfff]/u.test(text);
+}
+
+export const UNSTORABLE_MESSAGE = {
+  ko: '쓸 수 없는 문자가 들어 있어요.',
+  en: 'This contains a character that is not allowed.',
+};

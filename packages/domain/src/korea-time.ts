@@ -29,3 +29,12 @@ export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
 export function getWeekday(date: IsoDate): number {
   return new Date(date).getUTCDay();
 }
+
+export function getLatestDate(dates: (IsoDate | null | undefined)[]): IsoDate | null {
+  return dates.filter(Boolean).sort().at(-1) ?? null;
+}
+
+/** Converts an "HH:mm" time to minutes since midnight. */
+export function parseMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}

@@ -5,7 +5,7 @@ import { SPECIALTY_ALIASES } from './specialty-aliases';
 import { toSearchKey } from './text';
 
 /** A specialty or disease that search text can name. */
-export interface MedicalTerm {
+interface MedicalTerm {
   type: 'specialty' | 'disease';
   specialty: Specialty;
   name: LocalizedText;

@@ -1,10 +1,10 @@
 import { findPhoneNumbersInText } from 'libphonenumber-js/max';
 import { LinkifyIt } from 'linkify-it';
 
-export type FlagKind = 'phone' | 'link' | 'email' | 'resident-number';
+type FlagKind = 'phone' | 'link' | 'email' | 'resident-number';
 
 /** `start` and `end` are UTF-16 offsets, as `String.prototype.slice` takes them. */
-export interface TextFlag {
+interface TextFlag {
   kind: FlagKind;
   start: number;
   end: number;

@@ -7,6 +7,7 @@ import {
   getKoreaMinuteOfDay,
   getWeekday,
   MINUTE_MS,
+  parseMinuteOfDay,
   type IsoDate,
 } from './korea-time';
 
@@ -32,7 +33,7 @@ export type HolidayDates = ReadonlySet<IsoDate>;
  */
 type OpenStatus = 'open' | 'holiday-unconfirmed' | 'closed' | 'unlisted';
 
-export type OpenState =
+type OpenState =
   | { status: 'unlisted' }
   /** `closesAt` is null for a facility that is open around the clock. */
   | { status: 'open' | 'holiday-unconfirmed'; closesAt: Date | null }
@@ -121,8 +122,7 @@ export function getOpenStatus(
 }
 
 function toTimestamp(date: IsoDate, time: string): number {
-  const minuteOfDay = Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-  return getKoreaDayStart(date).getTime() + minuteOfDay * MINUTE_MS;
+  return getKoreaDayStart(date).getTime() + parseMinuteOfDay(time) * MINUTE_MS;
 }
 
 /** Returns the ranges that start on `date` as sorted timestamps, or null when not listed. */

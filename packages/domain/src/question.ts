@@ -23,7 +23,7 @@ export const DAILY_QUESTION_LIMIT = 5;
 const QUESTION_LIFETIME_MS = 30 * DAY_MS;
 const OVERDUE_AFTER_MS = 72 * HOUR_MS;
 
-export type QuestionEvent = 'approve' | 'reject' | 'answer' | 'hideLastAnswer' | 'close';
+type QuestionEvent = 'approve' | 'reject' | 'answer' | 'hideLastAnswer' | 'close';
 
 const TRANSITIONS: Record<QuestionStatus, Partial<Record<QuestionEvent, QuestionStatus>>> = {
   pending: { approve: 'open', reject: 'rejected', close: 'closed' },

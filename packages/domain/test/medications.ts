@@ -1,15 +1,11 @@
 import { createLocalClock, listDates, toInstant } from '../src/medications/local-time';
-import {
-  ALL_WEEKDAYS,
-  createMedication,
-  editMedication,
-  getSchedule,
-} from '../src/medications/medication';
+import { createMedication, editMedication, getSchedule } from '../src/medications/medication';
 import {
   applyLocalRecords,
   createSchedulerContext,
   EMPTY_REPLICA,
 } from '../src/medications/replica';
+import { WEEKDAYS } from '../src/opening-hours';
 
 export const FOUR_TIMES = ['08:00', '12:00', '18:00', '22:00'];
 
@@ -32,7 +28,7 @@ export function buildEdit({
     schedule: {
       doseText: '',
       times: ['08:00'],
-      daysOfWeek: ALL_WEEKDAYS,
+      daysOfWeek: WEEKDAYS,
       startDate: '2020-01-01',
       endDate: null,
       active: true,

@@ -31,3 +31,8 @@ export function requireFound<Value>(value: Value | null | undefined): Value {
   if (value === null || value === undefined) throw new HttpError(commonErrors.not_found);
   return value;
 }
+
+/** Creates an error that a form shows beside `field`. */
+export function createFieldError(field: string, definition: ErrorDefinition): HttpError {
+  return new HttpError(definition, { fields: { [field]: definition } });
+}

@@ -1,6 +1,6 @@
 import type { Endpoint } from '@salpim/contract/endpoint';
 import { commonErrors } from '@salpim/contract/errors';
-import { getParseOptions } from '@salpim/contract/validation';
+import { getParseOptions, isStorableText, UNSTORABLE_MESSAGE } from '@salpim/contract/validation';
 import type { Language } from '@salpim/domain/language';
 import type { Context } from 'hono';
 import type { z } from 'zod';
@@ -9,15 +9,8 @@ import { HttpError } from '../common/http-error';
 const MAX_REPORTED_FIELDS = 20;
 const utf8Decoder = new TextDecoder('utf-8', { fatal: true });
 
-// PostgreSQL cannot store NUL or an unpaired surrogate.
-const UNSTORABLE_PATTERN = /[\0\p{Surrogate}]/u;
-const UNSTORABLE_MESSAGE = {
-  ko: '쓸 수 없는 문자가 들어 있어요.',
-  en: 'This contains a character that is not allowed.',
-};
-
 function findUnstorablePath(value: unknown): string[] | undefined {
-  if (typeof value === 'string') return UNSTORABLE_PATTERN.test(value) ? [] : undefined;
+  if (typeof value === 'string') return isStorableText(value) ? undefined : [];
   if (typeof value !== 'object' || value === null) return undefined;
   for (const [key, child] of Object.entries(value)) {
     const childPath = findUnstorablePath(child);

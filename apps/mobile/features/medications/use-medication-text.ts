@@ -1,6 +1,7 @@
 import { addDaysToDate, type IsoDate } from '@salpim/domain/korea-time';
-import { ALL_WEEKDAYS, type Schedule } from '@salpim/domain/medications/medication';
+import { type Schedule } from '@salpim/domain/medications/medication';
 import type { Dose } from '@salpim/domain/medications/scheduler';
+import { WEEKDAYS } from '@salpim/domain/opening-hours';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +39,7 @@ export function useMedicationText() {
     describeTimes: ({ daysOfWeek, times }: Schedule) =>
       t('schedule.summary', {
         days:
-          daysOfWeek.length === ALL_WEEKDAYS.length
+          daysOfWeek.length === WEEKDAYS.length
             ? t('schedule.everyDay')
             : daysOfWeek.map((weekday) => formatWeekday(weekday, language)).join(', '),
         // A no-break space keeps the day period on the same line as its hour.

@@ -2,7 +2,7 @@ import { isPending, isTaken, type Dose } from './scheduler';
 
 export type AdherenceLevel = 'empty' | 'pending' | 'full' | 'partial' | 'none';
 
-export interface Adherence {
+interface Adherence {
   level: AdherenceLevel;
   /** Includes doses taken late. */
   takenCount: number;

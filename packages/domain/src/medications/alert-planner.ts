@@ -1,4 +1,4 @@
-import { groupItems } from './collections';
+import { groupItems } from '../collections';
 import { planDoseAlerts, type Alert } from './dose-alerts';
 import { joinDateTime, toInstant, type TimeZone } from './local-time';
 import type { RefillReminder, Reminder, SnoozeReminder } from './reminders';

@@ -1,5 +1,6 @@
 import { addDaysToDate, getWeekday, type IsoDate } from '../korea-time';
-import { compareStrings, groupItems } from './collections';
+import { compareStrings, groupItems } from '../collections';
+import { WEEKDAYS } from '../opening-hours';
 import {
   joinDateTime,
   listDates,
@@ -8,7 +9,7 @@ import {
   type ClockTime,
   type TimeZone,
 } from './local-time';
-import { ALL_WEEKDAYS, hasEnded, occursOn } from './medication';
+import { hasEnded, occursOn } from './medication';
 import type { DoseReminder, Reminder } from './reminders';
 
 export type AlertTrigger =
@@ -68,7 +69,7 @@ function listRepeatingAlerts(
   );
 
   const isSameEveryDay =
-    weeklyAlerts.length === ALL_WEEKDAYS.length &&
+    weeklyAlerts.length === WEEKDAYS.length &&
     weeklyAlerts.every(({ reminders }) => reminders.length === unfinished.length);
   if (!isSameEveryDay) return weeklyAlerts;
   return [

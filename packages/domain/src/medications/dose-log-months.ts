@@ -1,11 +1,11 @@
 import type { IsoDate } from '../korea-time';
-import { groupItems } from './collections';
+import { groupItems } from '../collections';
 import { MARK_STATUSES, type DoseId, type DoseLog, type Mark } from './dose-log';
 
 const UNSENT_FLAG = '*';
 const TIMESTAMP_RADIX = 36;
 
-export interface StoredDoseLog extends DoseLog {
+interface StoredDoseLog extends DoseLog {
   isUnsent: boolean;
 }
 

@@ -1,6 +1,6 @@
 import type { IsoDate } from '../korea-time';
 import { toSearchKey } from '../text';
-import { groupItems } from './collections';
+import { groupItems } from '../collections';
 import { getMedicationState, type Medication, type MedicationDetails } from './medication';
 
 export interface SharedIngredient {

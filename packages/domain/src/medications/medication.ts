@@ -1,9 +1,8 @@
 import { getWeekday, type IsoDate } from '../korea-time';
-import { compareStrings, isDeepEqual, toCanonicalJson } from './collections';
+import { compareStrings, isDeepEqual, toCanonicalJson } from '../collections';
 import type { ClockTime, LocalDateTime } from './local-time';
 
 export const MEDICATION_KINDS = ['medicine', 'functional_food'] as const;
-export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 export const MAX_REVISION_COUNT = 100;
 
 export interface Recurrence {

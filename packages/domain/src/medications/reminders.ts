@@ -1,13 +1,8 @@
 import { addDaysToDate, type IsoDate } from '../korea-time';
+import { WEEKDAYS } from '../opening-hours';
 import type { DoseId } from './dose-log';
 import type { ClockTime } from './local-time';
-import {
-  ALL_WEEKDAYS,
-  getSchedule,
-  occursOn,
-  type Medication,
-  type Recurrence,
-} from './medication';
+import { getSchedule, occursOn, type Medication, type Recurrence } from './medication';
 import { isLogged, isPending, listDoses, type SchedulerContext } from './scheduler';
 import { forecastSupply, REFILL_NOTICE_DAYS } from './supply';
 
@@ -69,7 +64,7 @@ function listDoseReminders(medication: Medication, context: SchedulerContext): D
     .map((dose): DoseReminder => ({
       kind: 'dose',
       ...createReminderBase(medication, dose.doseText, dose.time),
-      daysOfWeek: ALL_WEEKDAYS,
+      daysOfWeek: WEEKDAYS,
       startDate: dose.date,
       endDate: dose.date,
       excludedDates: [],

@@ -1,4 +1,4 @@
-import { DAY_MS, type IsoDate } from '../korea-time';
+import { DAY_MS, parseMinuteOfDay, type IsoDate } from '../korea-time';
 import { joinDateTime, parseAsUtc, type ClockTime, type LocalDateTime } from './local-time';
 import type { Revision } from './medication';
 
@@ -53,12 +53,9 @@ export function findRevisionIndex(revisions: Revision[], dateTime: LocalDateTime
   return revisions.map(({ effectiveAfter }) => effectiveAfter < dateTime).lastIndexOf(true);
 }
 
-function getMinuteOfDay(time: ClockTime): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
-
 function findNearestTime(times: ClockTime[], target: ClockTime): ClockTime | undefined {
-  const getDistance = (time: ClockTime) => Math.abs(getMinuteOfDay(time) - getMinuteOfDay(target));
+  const getDistance = (time: ClockTime) =>
+    Math.abs(parseMinuteOfDay(time) - parseMinuteOfDay(target));
   return [...times].sort((first, second) => getDistance(first) - getDistance(second))[0];
 }
 

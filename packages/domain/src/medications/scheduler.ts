@@ -1,5 +1,5 @@
 import { addDaysToDate, type IsoDate } from '../korea-time';
-import { compareStrings, groupItems } from './collections';
+import { compareStrings, groupItems } from '../collections';
 import { getEffectiveMark, type DoseId, type DoseLogLookup, type LoggedStatus } from './dose-log';
 import {
   joinDateTime,

@@ -2,7 +2,7 @@ import { accountErrors, MINIMUM_AGE, type UserUpdate } from '@salpim/contract/ac
 import type { User } from '@salpim/contract/user';
 import { getKoreaDate } from '@salpim/domain/korea-time';
 import { eq } from 'drizzle-orm';
-import { HttpError, requireFound } from '../../common/http-error';
+import { createFieldError, requireFound } from '../../common/http-error';
 import type { Services } from '../../common/services';
 import { users } from '../../db/schema/users';
 import { findUser } from './user.service';
@@ -14,9 +14,7 @@ export async function updateUser(
 ): Promise<User> {
   const currentYear = Number(getKoreaDate(clock.now()).slice(0, 4));
   if (update.birthYear && currentYear - update.birthYear < MINIMUM_AGE) {
-    throw new HttpError(accountErrors.under_minimum_age, {
-      fields: { birthYear: accountErrors.under_minimum_age },
-    });
+    throw createFieldError('birthYear', accountErrors.under_minimum_age);
   }
   if (Object.keys(update).length > 0)
     await db.update(users).set(update).where(eq(users.id, userId));

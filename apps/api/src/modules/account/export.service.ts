@@ -3,10 +3,12 @@ import { eq } from 'drizzle-orm';
 import type { Services } from '../../common/services';
 import { users } from '../../db/schema/users';
 import { findApplication } from '../doctors/doctors.service';
-import { exportRewardData } from '../gifts/personal-data.service';
+import { exportOrders } from '../gifts/order-lists.service';
 import { exportMedicationData } from '../medications/personal-data.service';
 import { exportNotifications } from '../notifications/notifications.service';
+import { exportPointEntries } from '../points/points.service';
 import { exportQuestionData } from '../questions/personal-data.service';
+import { exportQuizAttempts } from '../quiz/quiz.service';
 
 const EXPORT_LIMIT = { name: 'export', points: 20, durationSec: 3600 };
 
@@ -23,6 +25,8 @@ export async function exportUserData({ db, clock, rateLimiter }: Services, user:
     notifications: await exportNotifications(db, user.id),
     ...(await exportQuestionData(db, user.id)),
     ...(await exportMedicationData(db, user.id)),
-    ...(await exportRewardData(db, user.id)),
+    pointEntries: await exportPointEntries(db, user.id),
+    quizAttempts: await exportQuizAttempts(db, user.id),
+    giftOrders: await exportOrders(db, user.id, user.language),
   };
 }

@@ -3,7 +3,7 @@ import { eq, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client';
 import { doctorProfiles, users } from '../../db/schema/users';
 
-export function toUser(
+function toUser(
   row: typeof users.$inferSelect,
   doctor: typeof doctorProfiles.$inferSelect | null,
 ): User {

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@salpim/domain/korea-time';
 import type { Language } from '@salpim/domain/language';
 import { eq, lte } from 'drizzle-orm';
 import { hashWithSecret } from '../../common/hash';
-import { HttpError } from '../../common/http-error';
+import { createFieldError, HttpError } from '../../common/http-error';
 import type { Services } from '../../common/services';
 import type { Executor } from '../../db/client';
 import { getOnlyRow } from '../../db/rows';
@@ -120,8 +120,7 @@ export async function signIn(
     const userId = await findOrCreateUserId(tx, input, caller.language, services.clock.now());
     return issueSession(services, tx, userId);
   });
-  if (!session)
-    throw new HttpError(authErrors.code_invalid, { fields: { code: authErrors.code_invalid } });
+  if (!session) throw createFieldError('code', authErrors.code_invalid);
 
   await services.rateLimiter.resetShared(SEND_LIMIT_BY_EMAIL, input.email);
   await services.rateLimiter.resetShared(GUESS_LIMIT_BY_EMAIL, input.email);

@@ -6,7 +6,7 @@ import {
 import { doctorStaffErrors, type StaffDoctor } from '@salpim/contract/doctors-staff';
 import { commonErrors } from '@salpim/contract/errors';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { HttpError, requireFound } from '../../common/http-error';
+import { createFieldError, HttpError, requireFound } from '../../common/http-error';
 import type { Services } from '../../common/services';
 import type { Executor } from '../../db/client';
 import { isUniqueViolation } from '../../db/errors';
@@ -49,9 +49,7 @@ async function assertOperatingHospital(db: Executor, hospitalId: number): Promis
     ),
   );
   if (matchCount > 0) return;
-  throw new HttpError(doctorErrors.hospital_unknown, {
-    fields: { hospitalId: doctorErrors.hospital_unknown },
-  });
+  throw createFieldError('hospitalId', doctorErrors.hospital_unknown);
 }
 
 /** A repeated submission must cost neither a verification nor a position in the queue. */
@@ -67,9 +65,7 @@ function isRepeatSubmission(current: DoctorApplication, input: DoctorApplication
 
 function throwLicenceError(error: unknown): never {
   if (!isUniqueViolation(error)) throw error;
-  throw new HttpError(doctorErrors.licence_in_use, {
-    fields: { licenceNumber: doctorErrors.licence_in_use },
-  });
+  throw createFieldError('licenceNumber', doctorErrors.licence_in_use);
 }
 
 export function submitApplication(

@@ -56,3 +56,12 @@ export async function listStaffOrders(
     email: row.email,
   }));
 }
+
+export async function exportOrders(
+  db: Executor,
+  userId: string,
+  language: Language,
+): Promise<GiftOrder[]> {
+  const rows = await selectOrders(db, eq(giftOrders.userId, userId)).orderBy(giftOrders.createdAt);
+  return rows.map((row) => toGiftOrder(row, language));
+}

@@ -1,5 +1,5 @@
 import type { ImportSummary } from '@salpim/contract/imports-staff';
-import { groupByKey } from './group-by-key';
+import { groupItems } from '@salpim/domain/collections';
 
 const formatCount = (count: number) => count.toLocaleString('en');
 
@@ -31,7 +31,7 @@ export function formatSummary({ files, notes, changes }: ImportSummary): string 
     ({ name, layout, releaseDate, rowCount }) =>
       `${name}: ${layout.en}, ${releaseDate ?? 'undated'}, ${formatCount(rowCount)} rows`,
   );
-  const noteLines = [...groupByKey(notes, (note) => note.fileName)].flatMap(
+  const noteLines = [...groupItems(notes, (note) => note.fileName)].flatMap(
     ([fileName, fileNotes]) => [fileName, ...fileNotes.map(formatNote)],
   );
   return [fileLines, noteLines, changes.map(formatChanges)]

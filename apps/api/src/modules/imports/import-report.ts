@@ -119,7 +119,7 @@ const NOTES = {
   },
 } satisfies Record<string, LocalizedText & Pick<Note, 'kind'>>;
 
-export type NoteCode = keyof typeof NOTES;
+type NoteCode = keyof typeof NOTES;
 export type AddNote = (code: NoteCode, example?: string) => void;
 
 export interface WriteCounts extends Omit<Changes, 'dataset' | 'label'> {

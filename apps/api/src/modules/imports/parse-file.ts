@@ -44,7 +44,7 @@ async function readSheets(file: SourceFile) {
 
 function findReleaseDate(
   file: SourceFile,
-  content: TableContent & { statedDate?: IsoDate; inferredDate?: IsoDate },
+  content: TableContent & { statedDate?: IsoDate | null; inferredDate?: IsoDate | null },
 ): IsoDate | null {
   return (
     content.statedDate ??

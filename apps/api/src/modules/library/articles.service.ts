@@ -9,11 +9,12 @@ import type { Language } from '@salpim/domain/language';
 import { resolveTranslation } from '@salpim/domain/translations';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { requireFound } from '../../common/http-error';
+import { toProvenance } from '../../common/provenance';
 import type { Executor } from '../../db/client';
 import { createKeyset } from '../../db/keyset';
+import { equalsIfDefined } from '../../db/rows';
 import { articles } from '../../db/schema/library';
-import { equalsIfDefined, isPublished } from './content-sql';
-import { toProvenance } from './provenance';
+import { isPublished } from './content-sql';
 import { ARTICLE_SUMMARY_COLUMNS, toArticleSummary } from './summaries';
 
 const keyset = createKeyset('desc', { publishedAt: articles.publishedAt, id: articles.id });

@@ -5,8 +5,9 @@ import { resolveTranslation } from '@salpim/domain/translations';
 import { and, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/client';
 import { createKeyset } from '../../db/keyset';
+import { equalsIfDefined } from '../../db/rows';
 import type { LibraryTable } from '../../db/schema/library';
-import { equalsIfDefined, orderByIds } from './content-sql';
+import { orderByIds } from './content-sql';
 import { matchesContent } from './search-text';
 
 type LibraryRow = LibraryTable['$inferSelect'];

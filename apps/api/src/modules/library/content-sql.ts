@@ -1,5 +1,5 @@
 import type { Translations } from '@salpim/domain/translations';
-import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { LibraryTable } from '../../db/schema/library';
 
@@ -15,13 +15,6 @@ export function omitTranslationFields<Translation, Field extends keyof Translati
   return sql`(
     select jsonb_object_agg(key, value - ${sql.param(fields)}::text[]) from jsonb_each(${column})
   )`;
-}
-
-export function equalsIfDefined(
-  target: SQLWrapper,
-  value: string | boolean | undefined,
-): SQL | undefined {
-  return value === undefined ? undefined : sql`(${target}) = ${value}`;
 }
 
 export function orderByIds(table: LibraryTable, ids: string[]): SQL {

@@ -5,10 +5,10 @@ import { toSearchKey } from '@salpim/domain/text';
 import { resolveTranslation } from '@salpim/domain/translations';
 import { and, count, eq, inArray } from 'drizzle-orm';
 import { requireFound } from '../../common/http-error';
+import { toProvenance } from '../../common/provenance';
 import type { Executor } from '../../db/client';
 import { articles, diseases, videos } from '../../db/schema/library';
 import { isPublished, orderByIds } from './content-sql';
-import { toProvenance } from './provenance';
 import {
   ARTICLE_SUMMARY_COLUMNS,
   DISEASE_SUMMARY_COLUMNS,

@@ -2,6 +2,7 @@ import { libraryEndpoints } from '@salpim/contract/library';
 import { defineRoute } from '../../common/route';
 import { getArticle, listArticles, listMedicationGuides } from './articles.service';
 import { getDisease, getSpecialtyIndex, listSpecialtyCounts } from './encyclopedia.service';
+import { searchLibrary } from './search.service';
 import { getVideo, listVideos } from './videos.service';
 
 export const libraryRoutes = [
@@ -26,5 +27,8 @@ export const libraryRoutes = [
   ),
   defineRoute(libraryEndpoints.getVideo, ({ db }, { params, language }) =>
     getVideo(db, params.id, language),
+  ),
+  defineRoute(libraryEndpoints.search, ({ db }, { query, language }) =>
+    searchLibrary(db, query.q, language),
   ),
 ];

@@ -3,11 +3,11 @@ import type { Page, PageQuery } from '@salpim/contract/schemas';
 import type { Language } from '@salpim/domain/language';
 import { and, eq } from 'drizzle-orm';
 import { requireFound } from '../../common/http-error';
+import { toProvenance } from '../../common/provenance';
 import type { Executor } from '../../db/client';
 import { createKeyset } from '../../db/keyset';
 import { videos } from '../../db/schema/library';
 import { isPublished } from './content-sql';
-import { toProvenance } from './provenance';
 import { toVideoSummary, VIDEO_SUMMARY_COLUMNS } from './summaries';
 
 const keyset = createKeyset('desc', { publishedAt: videos.publishedAt, id: videos.id });

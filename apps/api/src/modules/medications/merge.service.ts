@@ -1,5 +1,5 @@
 import { MAX_MEDICATION_COUNT, type RecordResult } from '@salpim/contract/medications';
-import { isDeepEqual } from '@salpim/domain/medications/collections';
+import { isDeepEqual } from '@salpim/domain/collections';
 import { getDoseKey, mergeMarks, type DoseLog } from '@salpim/domain/medications/dose-log';
 import { toLocalDate, type TimeZone } from '@salpim/domain/medications/local-time';
 import {

@@ -1,6 +1,6 @@
 import type { Streak } from '@salpim/contract/medications';
-import { addDaysToDate, type IsoDate } from '@salpim/domain/korea-time';
-import { groupItems } from '@salpim/domain/medications/collections';
+import { addDaysToDate, getLatestDate, type IsoDate } from '@salpim/domain/korea-time';
+import { groupItems } from '@salpim/domain/collections';
 import type { DoseLogLookup } from '@salpim/domain/medications/dose-log';
 import { createLocalClock } from '@salpim/domain/medications/local-time';
 import { isMedication } from '@salpim/domain/medications/medication';
@@ -18,15 +18,6 @@ const BREAK_SETTLES_AFTER_DAYS = 14;
 const MAX_WINDOW_DAYS = 366;
 
 type StreakDates = Pick<SyncStateRow, 'streakSettledDate' | 'lastAwardDate'>;
-
-function getLatestDate(dates: (IsoDate | null)[]): IsoDate | null {
-  return (
-    dates
-      .filter((date) => date !== null)
-      .sort()
-      .at(-1) ?? null
-  );
-}
 
 function getWindow(
   rows: MedicationRow[],

@@ -4,12 +4,10 @@ import type {
   QueueCounts,
   WaitingQuestion,
 } from '@salpim/contract/overview-staff';
-import { QUEUE_COUNT_LIMIT } from '@salpim/contract/questions-staff';
 import type { User } from '@salpim/contract/user';
-import { eq, isNotNull, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { eq, isNotNull } from 'drizzle-orm';
 import type { Services } from '../../common/services';
-import type { Executor } from '../../db/client';
+import { countQueue } from '../../db/queue-count';
 import { giftOrders } from '../../db/schema/gifts';
 import { doctorProfiles, users } from '../../db/schema/users';
 import { countEvidenceQueue } from '../answers/evidence.service';
@@ -19,17 +17,6 @@ import {
   getQuestionQueueCounts,
   listDailyQuestionStatistics,
 } from '../questions/statistics.service';
-
-/** Sorting by `orderColumn` keeps the planner on the queue's index despite the limit. */
-function countQueue(db: Executor, orderColumn: PgColumn, condition: SQL): Promise<number> {
-  const queue = db
-    .select({ orderColumn })
-    .from(orderColumn.table)
-    .where(condition)
-    .orderBy(orderColumn)
-    .limit(QUEUE_COUNT_LIMIT);
-  return db.$count(queue.as('queue'));
-}
 
 async function getRoleQueueCounts(services: Services, user: User): Promise<QueueCounts> {
   const { db } = services;

@@ -7,7 +7,7 @@ import {
 } from '@salpim/contract/points-staff';
 import type { Page, PageQuery } from '@salpim/contract/schemas';
 import { and, eq, sql } from 'drizzle-orm';
-import { HttpError, requireFound } from '../../common/http-error';
+import { createFieldError, requireFound } from '../../common/http-error';
 import type { Services } from '../../common/services';
 import type { Executor } from '../../db/client';
 import { createKeyset } from '../../db/keyset';
@@ -96,9 +96,7 @@ export function adjustPoints(
 
     const pointBalance = currentBalance + amount;
     if (pointBalance < 0 || pointBalance > MAX_ADJUSTED_BALANCE) {
-      throw new HttpError(pointErrors.balance_out_of_range, {
-        fields: { amount: pointErrors.balance_out_of_range },
-      });
+      throw createFieldError('amount', pointErrors.balance_out_of_range);
     }
     const at = clock.now();
     await addPointEntry(tx, { userId, amount, reason: 'admin', idempotencyKey: ledgerKey, at });

@@ -5,37 +5,24 @@ import { eraseAnswerData, exportAnswerData } from '../answers/personal-data.serv
 import { eraseReports, listOwnReports } from '../reports/reports.service';
 
 export async function exportQuestionData(db: Executor, userId: string) {
-  const {
-    id,
-    specialty,
-    title,
-    body,
-    ageBand,
-    sex,
-    anonymous,
-    status,
-    rejectionReason,
-    createdAt,
-    withdrawnAt,
-  } = questions;
   return {
     questions: await db
       .select({
-        id,
-        specialty,
-        title,
-        body,
-        ageBand,
-        sex,
-        anonymous,
-        status,
-        rejectionReason,
-        createdAt,
-        withdrawnAt,
+        id: questions.id,
+        specialty: questions.specialty,
+        title: questions.title,
+        body: questions.body,
+        ageBand: questions.ageBand,
+        sex: questions.sex,
+        anonymous: questions.anonymous,
+        status: questions.status,
+        rejectionReason: questions.rejectionReason,
+        createdAt: questions.createdAt,
+        withdrawnAt: questions.withdrawnAt,
       })
       .from(questions)
       .where(eq(questions.authorId, userId))
-      .orderBy(createdAt),
+      .orderBy(questions.createdAt),
     ...(await exportAnswerData(db, userId)),
     reports: await listOwnReports(db, userId),
   };

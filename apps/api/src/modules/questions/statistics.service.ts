@@ -1,6 +1,5 @@
 import type { Question } from '@salpim/contract/questions';
 import {
-  QUEUE_COUNT_LIMIT,
   type DailyQuestionStatistics,
   type QuestionQueueCounts,
 } from '@salpim/contract/questions-staff';
@@ -10,7 +9,7 @@ import { getOverdueCutoff } from '@salpim/domain/question';
 import { and, count, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { requireFound } from '../../common/http-error';
 import type { Services } from '../../common/services';
-import type { Executor } from '../../db/client';
+import { countQueue } from '../../db/queue-count';
 import { questions } from '../../db/schema/questions';
 import { countEvidenceQueue } from '../answers/evidence.service';
 import { countOpenReports } from '../reports/report-queue.service';
@@ -23,16 +22,6 @@ import {
 } from './questions.repo';
 
 const STATISTICS_DAY_COUNT = 30;
-
-function countQuestions(db: Executor, condition: SQL | undefined): Promise<number> {
-  const queue = db
-    .select({ id: questions.id })
-    .from(questions)
-    .where(condition)
-    .orderBy(questions.createdAt)
-    .limit(QUEUE_COUNT_LIMIT);
-  return db.$count(queue.as('queue'));
-}
 
 function matchWaiting(status: 'pending' | 'open', now: Date): SQL | undefined {
   return and(
@@ -49,9 +38,13 @@ export async function getQuestionQueueCounts({
   const isOpen = matchWaiting('open', now);
   const [pendingQuestions, openQuestions, overdueQuestions, answersWithoutEvidence, openReports] =
     await Promise.all([
-      countQuestions(db, matchWaiting('pending', now)),
-      countQuestions(db, isOpen),
-      countQuestions(db, and(isOpen, lte(questions.createdAt, getOverdueCutoff(now)))),
+      countQueue(db, questions.createdAt, matchWaiting('pending', now)),
+      countQueue(db, questions.createdAt, isOpen),
+      countQueue(
+        db,
+        questions.createdAt,
+        and(isOpen, lte(questions.createdAt, getOverdueCutoff(now))),
+      ),
       countEvidenceQueue(db),
       countOpenReports(db),
     ]);
@@ -60,8 +53,9 @@ export async function getQuestionQueueCounts({
 
 export function countInboxQuestions({ db, clock }: Services, doctor: User): Promise<number> {
   const { specialty } = requireFound(doctor.doctor);
-  return countQuestions(
+  return countQueue(
     db,
+    questions.createdAt,
     and(
       eq(questions.specialty, specialty),
       matchStatus('open', clock.now()),

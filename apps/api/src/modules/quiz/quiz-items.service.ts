@@ -8,16 +8,15 @@ import {
 } from '@salpim/contract/quiz-staff';
 import type { Page } from '@salpim/contract/schemas';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
-import { HttpError, requireFound } from '../../common/http-error';
+import { createFieldError, HttpError, requireFound } from '../../common/http-error';
 import type { Services } from '../../common/services';
 import type { Executor } from '../../db/client';
 import { isUniqueViolation } from '../../db/errors';
 import { createKeyset } from '../../db/keyset';
-import { getOnlyRow, toContainsPattern } from '../../db/rows';
+import { equalsIfDefined, getOnlyRow, toContainsPattern } from '../../db/rows';
 import { quizAttempts, quizItems } from '../../db/schema/quiz';
 import { recordAuditEntry } from '../audit/audit.service';
 import { publishContent } from '../library/content-editing.service';
-import { equalsIfDefined } from '../library/content-sql';
 import { toQuizColumns, toQuizItem, type QuizItemRow } from './quiz-item-mapping';
 
 const newestFirst = createKeyset('desc', { createdAt: quizItems.createdAt, id: quizItems.id });
@@ -50,9 +49,7 @@ export async function getQuizItem(db: Executor, id: string): Promise<QuizItem> {
 
 function translateDateConflict(error: unknown): never {
   if (!isUniqueViolation(error)) throw error;
-  throw new HttpError(quizStaffErrors.quiz_date_taken, {
-    fields: { date: quizStaffErrors.quiz_date_taken },
-  });
+  throw createFieldError('date', quizStaffErrors.quiz_date_taken);
 }
 
 async function lockQuizItem(tx: Executor, { id, version }: VersionedId): Promise<QuizItemRow> {

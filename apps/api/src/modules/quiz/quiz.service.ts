@@ -3,11 +3,11 @@ import { getKoreaDate } from '@salpim/domain/korea-time';
 import type { Language } from '@salpim/domain/language';
 import { resolveTranslation } from '@salpim/domain/translations';
 import { and, eq } from 'drizzle-orm';
-import { HttpError } from '../../common/http-error';
+import { createFieldError, HttpError } from '../../common/http-error';
+import { toProvenance } from '../../common/provenance';
 import type { Services } from '../../common/services';
 import type { Executor } from '../../db/client';
 import { quizAttempts, quizItems } from '../../db/schema/quiz';
-import { toProvenance } from '../library/provenance';
 import { addPointEntry } from '../points/points.service';
 
 function selectLiveItem(db: Executor, date: string) {
@@ -70,9 +70,7 @@ export function attemptQuiz(
     const [item] = await selectLiveItem(tx, date).for('key share');
     if (item?.id !== quizItemId) throw new HttpError(quizErrors.quiz_not_live);
     if (choiceIndex >= resolveTranslation(item.translations, language).choices.length) {
-      throw new HttpError(quizErrors.quiz_choice_unknown, {
-        fields: { choiceIndex: quizErrors.quiz_choice_unknown },
-      });
+      throw createFieldError('choiceIndex', quizErrors.quiz_choice_unknown);
     }
 
     const correct = choiceIndex === item.correctIndex;
@@ -93,4 +91,12 @@ export function attemptQuiz(
     }
     return toQuizResult(item, attempt, language);
   });
+}
+
+export function exportQuizAttempts(db: Executor, userId: string) {
+  return db
+    .select()
+    .from(quizAttempts)
+    .where(eq(quizAttempts.userId, userId))
+    .orderBy(quizAttempts.date);
 }

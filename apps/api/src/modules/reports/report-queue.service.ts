@@ -1,5 +1,4 @@
 import { commonErrors } from '@salpim/contract/errors';
-import { QUEUE_COUNT_LIMIT } from '@salpim/contract/questions-staff';
 import {
   reportStaffErrors,
   type ReportListQuery,
@@ -13,6 +12,7 @@ import { HttpError, requireFound } from '../../common/http-error';
 import type { Services } from '../../common/services';
 import type { Executor } from '../../db/client';
 import { createKeyset } from '../../db/keyset';
+import { countQueue } from '../../db/queue-count';
 import { answers } from '../../db/schema/answers';
 import { facilities } from '../../db/schema/facilities';
 import { questions } from '../../db/schema/questions';
@@ -88,12 +88,7 @@ export async function listReports(
 }
 
 export function countOpenReports(db: Executor): Promise<number> {
-  const queue = db
-    .select({ id: reports.id })
-    .from(reports)
-    .where(eq(reports.status, 'open'))
-    .limit(QUEUE_COUNT_LIMIT);
-  return db.$count(queue.as('queue'));
+  return countQueue(db, reports.createdAt, eq(reports.status, 'open'));
 }
 
 /** Hides or restores the reported question or answer. Returns false if it was already so. */

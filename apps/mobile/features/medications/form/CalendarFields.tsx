@@ -1,5 +1,5 @@
 import { addDaysToDate, type IsoDate } from '@salpim/domain/korea-time';
-import { ALL_WEEKDAYS } from '@salpim/domain/medications/medication';
+import { WEEKDAYS } from '@salpim/domain/opening-hours';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components/ui/Chip';
@@ -19,12 +19,12 @@ export function WeekdaysField({ control }: FormPartProps) {
   const { field, fieldState } = useController({ control, name: 'schedule.daysOfWeek' });
   const toggleWeekday = (toggled: number) =>
     field.onChange(
-      ALL_WEEKDAYS.filter((weekday) => field.value.includes(weekday) !== (weekday === toggled)),
+      WEEKDAYS.filter((weekday) => field.value.includes(weekday) !== (weekday === toggled)),
     );
   return (
     <Field label={t('form.days')} error={fieldState.error?.message}>
       <Row wrap gap="xs">
-        {ALL_WEEKDAYS.map((weekday) => (
+        {WEEKDAYS.map((weekday) => (
           <Chip
             key={weekday}
             label={formatWeekday(weekday, language)}

@@ -5,13 +5,13 @@ import {
 } from '@salpim/contract/medications';
 import type { IsoDate } from '@salpim/domain/korea-time';
 import {
-  ALL_WEEKDAYS,
   getSchedule,
   type Medication,
   type MedicationEdit,
 } from '@salpim/domain/medications/medication';
 import type { SchedulerContext } from '@salpim/domain/medications/scheduler';
 import { forecastSupply } from '@salpim/domain/medications/supply';
+import { WEEKDAYS } from '@salpim/domain/opening-hours';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -50,7 +50,7 @@ export function createDefaultValues(today: IsoDate): FormValues {
     schedule: {
       doseText: '',
       times: ['08:00'],
-      daysOfWeek: ALL_WEEKDAYS,
+      daysOfWeek: WEEKDAYS,
       startDate: today,
       endDate: null,
       active: true,

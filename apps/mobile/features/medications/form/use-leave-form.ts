@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useDiscardConfirmation } from '../../account/use-discard-confirmation';
+import { useDiscardConfirmation } from '../../../lib/use-discard-confirmation';
 
 /** Asks before unsaved input is lost. Returns the function that leaves without asking. */
 export function useLeaveForm(isDirty: boolean): () => void {

@@ -1,7 +1,7 @@
 import { getWeekday, type IsoDate } from '@salpim/domain/korea-time';
 import { getAdherence } from '@salpim/domain/medications/adherence';
-import { ALL_WEEKDAYS } from '@salpim/domain/medications/medication';
 import type { Dose } from '@salpim/domain/medications/scheduler';
+import { WEEKDAYS } from '@salpim/domain/opening-hours';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/ui/Badge';
@@ -34,14 +34,14 @@ export function MonthCalendar({
   return (
     <Column>
       <Row wrap gap="none" role="radiogroup" style={styles.grid}>
-        {ALL_WEEKDAYS.map((weekday) => (
+        {WEEKDAYS.map((weekday) => (
           <View key={weekday} aria-hidden style={styles.cell}>
             <Text variant="caption" color="textSubtle" maxFontSizeMultiplier={DAY_FONT_SCALE_LIMIT}>
               {formatWeekday(weekday, language)}
             </Text>
           </View>
         ))}
-        {ALL_WEEKDAYS.slice(0, getWeekday(monthStart)).map((weekday) => (
+        {WEEKDAYS.slice(0, getWeekday(monthStart)).map((weekday) => (
           <View key={weekday} style={styles.cell} />
         ))}
         {days.map(({ date, doses }) => (

@@ -1,6 +1,6 @@
 import { addDaysToDate } from '@salpim/domain/korea-time';
 import { getAdherence } from '@salpim/domain/medications/adherence';
-import { groupItems } from '@salpim/domain/medications/collections';
+import { groupItems } from '@salpim/domain/collections';
 import { listDates } from '@salpim/domain/medications/local-time';
 import {
   getMedicationState,

@@ -1,6 +1,6 @@
 import { addDaysToDate, MINUTE_MS } from '@salpim/domain/korea-time';
 import { listDates, toLocalDateTime } from '@salpim/domain/medications/local-time';
-import { ALL_WEEKDAYS } from '@salpim/domain/medications/medication';
+import { WEEKDAYS } from '@salpim/domain/opening-hours';
 import fc from 'fast-check';
 import { notificationCenter } from '../../../test/fake-expo-notifications';
 import {
@@ -28,7 +28,7 @@ const timeArbitrary = fc.oneof(
 const scheduleArbitrary = fc
   .record({
     times: fc.uniqueArray(timeArbitrary, { minLength: 1, maxLength: 6 }),
-    daysOfWeek: fc.oneof(fc.constant(ALL_WEEKDAYS), fc.subarray(ALL_WEEKDAYS, { minLength: 1 })),
+    daysOfWeek: fc.oneof(fc.constant(WEEKDAYS), fc.subarray(WEEKDAYS, { minLength: 1 })),
     startOffset: fc.oneof(fc.constant(0), fc.integer({ min: -5, max: 20 })),
     courseDays: fc.option(fc.nat(60), { freq: 2 }),
     active: fc.constantFrom(true, true, true, false),

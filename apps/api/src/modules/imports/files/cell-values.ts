@@ -42,7 +42,3 @@ export function parseDate(text: string): IsoDate | undefined {
 export function findDateInName(name: string): IsoDate | undefined {
   return toIsoDate(NAME_DATE_PATTERN.exec(name));
 }
-
-export function getLatestDate(dates: (IsoDate | undefined)[]): IsoDate | undefined {
-  return dates.filter(Boolean).sort().at(-1);
-}

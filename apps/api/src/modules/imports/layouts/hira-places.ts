@@ -1,8 +1,9 @@
 import { webUrlSchema } from '@salpim/contract/schemas';
 import { parseAddress } from '@salpim/domain/address';
 import type { FacilityCategory, FacilityKind } from '@salpim/domain/facility';
+import { getLatestDate } from '@salpim/domain/korea-time';
 import { normalizePhone } from '@salpim/domain/phone';
-import { getLatestDate, parseCoordinates, parseDate } from '../files/cell-values';
+import { parseCoordinates, parseDate } from '../files/cell-values';
 import type { Row, Table } from '../files/table';
 import { ImportError, REFUSALS } from '../import-error';
 

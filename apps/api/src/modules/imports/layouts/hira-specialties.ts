@@ -1,6 +1,6 @@
+import { groupItems } from '@salpim/domain/collections';
 import { SPECIALTIES, type Specialty } from '@salpim/domain/specialties';
 import type { Table } from '../files/table';
-import { groupByKey } from '../group-by-key';
 import { HIRA_KEY_COLUMN } from './hira-places';
 
 const SPECIALTIES_BY_CODE: Record<number, Specialty> = {
@@ -66,7 +66,7 @@ export function parseHiraSpecialties(table: Table) {
 
   const rows = table.listCompleteRows(keyColumn, codeColumn, nameColumn);
   const records = new Map<string, ReturnType<typeof summarizeListings>>();
-  for (const [key, placeRows] of groupByKey(rows, keyColumn.readText)) {
+  for (const [key, placeRows] of groupItems(rows, keyColumn.readText)) {
     const listings = placeRows.map((row) => ({
       code: codeColumn.readCount(row),
       name: nameColumn.readText(row),

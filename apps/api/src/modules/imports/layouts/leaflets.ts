@@ -1,7 +1,8 @@
 import { LEAFLET_SECTIONS, type LeafletSectionKind } from '@salpim/contract/leaflets';
+import { getLatestDate } from '@salpim/domain/korea-time';
 import { toSearchKey } from '@salpim/domain/text';
 import { decodeHTMLStrict } from 'entities';
-import { getLatestDate, parseInteger } from '../files/cell-values';
+import { parseInteger } from '../files/cell-values';
 import type { Row, Table } from '../files/table';
 import { parseIngredients } from './ingredients';
 

@@ -1,5 +1,6 @@
+import { getLatestDate } from '@salpim/domain/korea-time';
 import { SUNDAY } from '@salpim/domain/opening-hours';
-import { getLatestDate, parseCoordinates } from '../files/cell-values';
+import { parseCoordinates } from '../files/cell-values';
 import type { Row, Table } from '../files/table';
 import { parseNmcDay, type DayHours } from '../hours/day-hours';
 import {

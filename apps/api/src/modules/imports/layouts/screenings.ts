@@ -1,5 +1,5 @@
 import { SCREENINGS, type Screening } from '@salpim/domain/facility';
-import { getLatestDate } from '../files/cell-values';
+import { getLatestDate } from '@salpim/domain/korea-time';
 import type { Column, Row, Table } from '../files/table';
 
 export const SCREENING_COLUMNS: Record<Screening, string> = {

@@ -1,10 +1,10 @@
 import { parseAddress } from '@salpim/domain/address';
+import { groupItems } from '@salpim/domain/collections';
 import { getDistanceM } from '@salpim/domain/distance';
 import type { Coordinates } from '@salpim/domain/facility';
 import { normalizePhone } from '@salpim/domain/phone';
 import { findRegion, type Region } from '@salpim/domain/regions';
 import type { facilities } from '../../../db/schema/facilities';
-import { groupByKey } from '../group-by-key';
 
 const MAX_MATCH_DISTANCE_M = 100;
 
@@ -39,8 +39,8 @@ export function getDistrictKey({ address }: { address: string }): string {
 }
 
 export function createPlaceMatcher<Place extends MatchablePlace>(places: Place[]) {
-  const placesByName = groupByKey(places, (place) => toNameKey(place.name));
-  const placesByPhone = groupByKey(places, (place) => place.phone ?? '');
+  const placesByName = groupItems(places, (place) => toNameKey(place.name));
+  const placesByPhone = groupItems(places, (place) => place.phone ?? '');
   const listByName = (name: string) => placesByName.get(toNameKey(name)) ?? [];
 
   return {

@@ -1,7 +1,7 @@
+import { groupItems } from '@salpim/domain/collections';
 import type { IsoDate } from '@salpim/domain/korea-time';
 import type { Executor } from '../../../db/client';
 import { importWatermarks } from '../../../db/schema/imports';
-import { groupByKey } from '../group-by-key';
 import type { ParsedTable } from '../parse-file';
 import { writeChanges } from './bulk-write';
 
@@ -75,7 +75,7 @@ export function isFullRelease<Item>({
 }: Coverage<Item>): boolean {
   if (listedCount < storedItems.length * MIN_FULL_SHARE) return false;
   return groupings
-    .flatMap((getKey) => [...groupByKey(storedItems, getKey).values()])
+    .flatMap((getKey) => [...groupItems(storedItems, getKey).values()])
     .every(
       (group) =>
         group.length < MIN_GROUP_SIZE ||

@@ -4,9 +4,9 @@ import { and, not, type SQL } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../db/client';
 import { articles, diseases, videos, type LibraryTable } from '../../db/schema/library';
-import { isPublished } from '../library/content-sql';
-import { matchesContent, matchesEveryWord, orderByRelevance } from '../library/search-text';
-import { toWordPatterns } from '../library/search-words';
+import { isPublished } from './content-sql';
+import { matchesContent, matchesEveryWord, orderByRelevance } from './search-text';
+import { toWordPatterns } from './search-words';
 import {
   ARTICLE_SUMMARY_COLUMNS,
   DISEASE_SUMMARY_COLUMNS,
@@ -14,7 +14,7 @@ import {
   toDiseaseSummary,
   toVideoSummary,
   VIDEO_SUMMARY_COLUMNS,
-} from '../library/summaries';
+} from './summaries';
 
 const MAX_RESULTS_PER_GROUP = 20;
 

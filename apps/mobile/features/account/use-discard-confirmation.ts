@@ -1,1 +1,0 @@
-export { useDiscardConfirmation } from '../../lib/use-discard-confirmation';
