@@ -1,11 +1,11 @@
 import { fileURLToPath } from 'node:url';
-import AxeBuilder from '@axe-core/playwright';
-import { tsImport } from 'tsx/esm/api';
 import { listRoutes } from '../dev/list-routes';
 import { TEST_ACCOUNTS } from '../dev/test-accounts';
 import { signInAs } from './support/app-storage';
+import { listSeriousViolations } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { getSamplePaths, visitPath } from './support/routes';
+import { findTestAccount, seedServer } from './support/sample-data';
 
 const APP_DIRECTORY = fileURLToPath(new URL('../apps/mobile/app', import.meta.url));
 const MIN_TOUCH_SIZE = 44;
@@ -17,24 +17,6 @@ const CONTROL_SELECTOR = [
 ].join(', ');
 
 test.use({ viewport: { width: 320, height: 640 } });
-
-/** The seed imports JSON files, which Playwright's own module loader refuses. */
-async function seedServer(server) {
-  const { seedSampleData } = await tsImport('../dev/seed/seed.ts', import.meta.url);
-  await seedSampleData(server.services);
-}
-
-/** Includes the rules that require a name on every control. */
-async function listSeriousViolations(page, options = {}) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'], preload: false, ...options })
-    .include('#root')
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-}
 
 function listSmallControls(page) {
   return page
@@ -61,10 +43,7 @@ async function setColorScheme(page, colorScheme: string) {
 
 async function openAppAs(page, server, accountName: string) {
   if (accountName in TEST_ACCOUNTS) {
-    const { rows } = await server.db.$client.query('select id from users where email = $1', [
-      TEST_ACCOUNTS[accountName].email,
-    ]);
-    await signInAs(page, server, rows[0]);
+    await signInAs(page, server, await findTestAccount(server, accountName));
   }
   await page.goto('/legal/terms');
   await page.getByRole('button', { name: 'Back' }).waitFor();
@@ -90,12 +69,16 @@ for (const accountName of ['guest', 'member', 'doctor']) {
       await expect(fallbackButtons, route).toHaveCount(route === '/+not-found' ? 1 : 0);
 
       expect.soft(await listSmallControls(page), route).toEqual([]);
-      expect.soft(await listSeriousViolations(page), `${route}, ${colorScheme}`).toEqual([]);
+      expect
+        .soft(await listSeriousViolations(page, '#root'), `${route}, ${colorScheme}`)
+        .toEqual([]);
 
       // Only colours differ in the other scheme, in which the next route then starts.
       colorScheme = colorScheme === 'light' ? 'dark' : 'light';
       await setColorScheme(page, colorScheme);
-      const contrastViolations = await listSeriousViolations(page, { runOnly: ['color-contrast'] });
+      const contrastViolations = await listSeriousViolations(page, '#root', {
+        runOnly: ['color-contrast'],
+      });
       expect.soft(contrastViolations, `${route}, ${colorScheme}`).toEqual([]);
     }
   });

@@ -7,7 +7,7 @@ import { createDevApp } from '../../dev/dev-app';
 const EXPORT_DIRECTORY = fileURLToPath(new URL('../../dev/preview/dist', import.meta.url));
 
 /** Serves the exported preview, or the running bundler at PREVIEW_URL, from the API's origin. */
-function addPreview(hono) {
+export function addPreview(hono) {
   const { PREVIEW_URL } = process.env;
   if (!PREVIEW_URL) {
     return hono.get(
