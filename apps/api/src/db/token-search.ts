@@ -47,17 +47,17 @@ export async function findTokenMatches(db: Executor, search: TokenSearch): Promi
   if (!tsquery) return sql`false`;
   const order = sql.join(search.orderBy, sql`, `);
 
-  const scanRows = (rowCount: number, matchCount: number) => sql`
-    select id from (
-      select ${idColumn} as id, ${tokensColumn} @@ ${tsquery}::tsquery as is_match
-      from ${from} where ${where} order by ${order} limit ${rowCount}
-    ) as scanned where is_match limit ${matchCount}`;
-
-  // The condition is evaluated once, and the scan is skipped when it is false.
-  const probe = scanRows(DENSITY_PROBE.rowCount, DENSITY_PROBE.matchCount);
+  // `scanned` is read lazily and only once, so a failed probe ends the scan early.
   const scanned = await db.execute<{ id: string }>(sql`
-    select id from (${scanRows(limit * SCANNED_ROWS_PER_RESULT, limit)}) as page
-    where (select count(*) from (${probe}) as probe) = ${DENSITY_PROBE.matchCount}`);
+    with scanned as materialized (
+      select ${idColumn} as id, ${tokensColumn} @@ ${tsquery}::tsquery as is_match
+      from ${from} where ${where} order by ${order} limit ${limit * SCANNED_ROWS_PER_RESULT}
+    ), probe as (
+      select from (select is_match from scanned limit ${DENSITY_PROBE.rowCount}) as first_rows
+      where is_match limit ${DENSITY_PROBE.matchCount}
+    )
+    select id from scanned
+    where is_match and (select count(*) from probe) = ${DENSITY_PROBE.matchCount} limit ${limit}`);
   const scannedIds = scanned.rows.map((row) => row.id);
   if (scannedIds.length === limit) return inArray(idColumn, scannedIds);
 

@@ -66,6 +66,11 @@ export const questions = pgTable(
     index('questions_moderation_index')
       .on(table.priority, table.createdAt, table.id)
       .where(sql`status = 'pending'`),
+    // Most questions are closed, but few recent ones are. Without this index the planner assumes an
+    // even spread and scans past every active question.
+    index('questions_closed_index')
+      .on(table.createdAt, table.id)
+      .where(sql`status = 'closed'`),
     index('questions_listed_index')
       .on(table.answeredAt, table.id)
       .where(sql`is_public and answered_at is not null`),

@@ -112,8 +112,8 @@ export function matchAnswerableBy(db: Executor, doctorId: string): SQL | undefin
   return and(
     eq(questions.isPublic, true),
     sql`${questions.authorId} is distinct from ${doctorId}`,
-    // NOT EXISTS is planned as a join that compares each question with all the doctor's answers.
-    sql`${ownAnswer} is null`,
+    // OFFSET 0 prevents a join that compares each question with all the doctor's answers.
+    sql`not exists (${ownAnswer} offset 0)`,
   );
 }
 
