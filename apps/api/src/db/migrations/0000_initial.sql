@@ -500,6 +500,7 @@ CREATE INDEX "questions_specialty_status_created_at_id_index" ON "questions" USI
 CREATE INDEX "questions_created_at_answered_at_index" ON "questions" USING btree ("created_at","answered_at");--> statement-breakpoint
 CREATE INDEX "questions_flagged_index" ON "questions" USING btree ("status","created_at","id") WHERE is_flagged;--> statement-breakpoint
 CREATE INDEX "questions_moderation_index" ON "questions" USING btree ("priority","created_at","id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "questions_closed_index" ON "questions" USING btree ("created_at","id") WHERE status = 'closed';--> statement-breakpoint
 CREATE INDEX "questions_listed_index" ON "questions" USING btree ("answered_at","id") WHERE is_public and answered_at is not null;--> statement-breakpoint
 CREATE INDEX "questions_listed_by_specialty_index" ON "questions" USING btree ("specialty","answered_at","id") WHERE is_public and answered_at is not null;--> statement-breakpoint
 CREATE INDEX "questions_search_tokens_index" ON "questions" USING gin ("search_tokens") WITH (gin_pending_list_limit=64);--> statement-breakpoint
