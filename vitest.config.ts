@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     // The phone app's tests run under jest-expo.
-    include: ['{packages,apps/api,apps/console,dev}/**/*.test.ts'],
+    include: ['{packages,apps/api,apps/console,dev,bench}/**/*.test.ts'],
     setupFiles: ['vitest.setup.ts'],
     // Each worker opens its own pools, and a default PostgreSQL allows 100 connections.
     maxWorkers: 2,

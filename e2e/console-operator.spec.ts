@@ -154,13 +154,11 @@ test('a file in no known layout fails its preview by name and cannot be applied'
 }) => {
   await page.goto('/console/imports/');
 
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'budget.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from('item,cost\ntea,3\n'),
-    });
+  await page.locator('input[type=file]').setInputFiles({
+    name: 'budget.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('item,cost\ntea,3\n'),
+  });
 
   await expect(page.getByRole('region', { name: 'Failed' })).toContainText('budget.csv', {
     timeout: 60_000,

@@ -23,13 +23,11 @@ export async function insertRunFile(
     await tx.insert(importFiles).values({ runId, name, byteCount: content.length }).returning(),
   );
   for (let byteOffset = 0; byteOffset < content.length; byteOffset += CHUNK_BYTES) {
-    await tx
-      .insert(importFileChunks)
-      .values({
-        fileId: file.id,
-        byteOffset,
-        content: content.subarray(byteOffset, byteOffset + CHUNK_BYTES),
-      });
+    await tx.insert(importFileChunks).values({
+      fileId: file.id,
+      byteOffset,
+      content: content.subarray(byteOffset, byteOffset + CHUNK_BYTES),
+    });
   }
 }
 
