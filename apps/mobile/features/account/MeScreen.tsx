@@ -1,12 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
 import { Deferred } from '../../components/ui/Deferred';
 import { Column } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { requestConfirmation } from '../../store/confirmation';
+import { useRefetchOnFocus } from '../../lib/use-refetch-on-focus';
 import { useUser } from '../../store/session';
 import { showToast } from '../../store/toast';
 import { AboutMenu, HealthMenu, SettingsMenu, WorkMenu } from './me-menus';
@@ -47,7 +48,8 @@ export function MeScreen() {
   const user = useUser();
   const isActive = user !== null && !user.deletionRequestedAt;
   const hasWork = isActive && (user.role !== 'member' || user.doctor !== null);
-  useFocusEffect(useCallback(() => void refreshUser(), []));
+  useEffect(() => void refreshUser(), []);
+  useRefetchOnFocus(refreshUser);
 
   return (
     <Screen
