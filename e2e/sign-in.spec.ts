@@ -117,3 +117,15 @@ test('the preview frame switches accounts without showing cached data', async ({
   await expect(app.getByRole('heading', { name: 'You are offline' })).toBeVisible();
   await expect(app.getByText(QUESTION_INPUT.title)).toHaveCount(0);
 });
+
+test('a test login leaves the welcome pages', async ({ page, server }) => {
+  await createUser(server, { email: TEST_ACCOUNTS.member.email });
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.goto('/welcome');
+  const app = page.frameLocator('iframe');
+  await app.getByRole('button', { name: 'Skip' }).waitFor();
+
+  await page.getByRole('button', { name: 'Member' }).click();
+
+  await expect(app.getByRole('heading', { name: 'Hello, Haneul' })).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { requestCode, signIn, signOut } from '@salpim/mobile/features/account/session-actions';
 import { showErrorToast } from '@salpim/mobile/lib/errors';
+import { goBack } from '@salpim/mobile/lib/navigation';
 import { getSession } from '@salpim/mobile/store/session';
 import { showToast } from '@salpim/mobile/store/toast';
 import { API_URL } from '../api-url';
@@ -16,6 +17,7 @@ async function switchToTestAccount(email: string): Promise<void> {
     );
     await signIn({ email, code });
   }
+  if (location.pathname === '/welcome') goBack();
   showToast(`Signed in as ${email}`);
 }
 

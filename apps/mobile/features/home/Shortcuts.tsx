@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     padding: SPACING.md,
-    paddingRight: 2,
+    paddingRight: SPACING.xs,
     borderRadius: RADII.row,
   },
   label: { fontWeight: '700' },
