@@ -1,11 +1,13 @@
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
 import type { Language } from '@salpim/domain/language';
 import type { Context } from 'hono';
 import { parseAccept } from 'hono/utils/accept';
 import type { StatusCode } from 'hono/utils/http-status';
 
 const MIN_COMPRESSED_LENGTH = 1024;
+// A shorter body compresses in less time than it takes to hand it to the thread pool.
+const MIN_THREAD_POOL_LENGTH = 8000;
 
 const JSON_HEADERS = {
   'Content-Type': 'application/json; charset=utf-8',
@@ -53,7 +55,7 @@ export function createJsonResponse(context: Context, body: unknown, status: Stat
   return context.newResponse(serializeBody(body), status, JSON_HEADERS);
 }
 
-/** Compresses in one call on the thread pool, which costs far less than the streaming middleware. */
+/** Compresses in one call, which costs far less than the streaming middleware. */
 export async function createCompressedJsonResponse(
   context: Context,
   body: unknown,
@@ -64,6 +66,7 @@ export async function createCompressedJsonResponse(
     content.length >= MIN_COMPRESSED_LENGTH &&
     listAccepted(context, 'Accept-Encoding').includes('gzip');
   if (!shouldCompress) return context.newResponse(content, status, JSON_HEADERS);
-  const compressed = await gzipAsync(content, { level: getCompressionLevel(content.length) });
+  const compress = content.length < MIN_THREAD_POOL_LENGTH ? gzipSync : gzipAsync;
+  const compressed = await compress(content, { level: getCompressionLevel(content.length) });
   return context.newResponse(compressed, status, { ...JSON_HEADERS, 'Content-Encoding': 'gzip' });
 }

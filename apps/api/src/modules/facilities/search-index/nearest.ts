@@ -35,38 +35,34 @@ function intersectBoxes(first: BoundingBox, second: BoundingBox): BoundingBox {
   ];
 }
 
-function scanCircle(
-  { table, spatialIndex, isMatch }: QueryPlan,
-  query: NearestQuery,
-  radiusM: number,
-) {
-  const origin = toUnitVector(query.center);
-  const maxSquaredChord = toSquaredChord(radiusM);
-  const box = intersectBoxes(getBoundingBox(query.center, radiusM), query.bbox ?? WORLD_BOX);
+/** Scans growing circles until one holds more than `limit` matches or has the full radius. */
+function scanGrowingCircles({ table, spatialIndex, isMatch }: QueryPlan, query: NearestQuery) {
+  const { center, limit, checkHours, bbox = WORLD_BOX } = query;
+  const origin = toUnitVector(center);
+  const maxRadiusM = Math.min(query.radiusM ?? Infinity, MAX_RADIUS_M);
   const matches: Neighbor[] = [];
   const unlistedSquaredChords: number[] = [];
-  for (const row of spatialIndex.listRowsInBox(box)) {
-    const squaredChord = table.getSquaredChord(row, origin);
-    if (squaredChord > maxSquaredChord || !isMatch(row)) continue;
-    const status = query.checkHours?.(table.getHours(row)) ?? 'open';
-    if (status === 'open') matches.push({ row, squaredChord });
-    if (status === 'unlisted') unlistedSquaredChords.push(squaredChord);
-  }
-  return { matches, unlistedSquaredChords };
-}
+  let radiusM = Math.min(INITIAL_RADIUS_M, maxRadiusM);
+  let scannedSquaredChord = -1;
 
-/** Scans growing circles until one holds more than `limit` matches or has the full radius. */
-function scanGrowingCircles(plan: QueryPlan, query: NearestQuery) {
-  const maxRadiusM = Math.min(query.radiusM ?? Infinity, MAX_RADIUS_M);
-  let radiusM = INITIAL_RADIUS_M;
-  while (radiusM < maxRadiusM) {
-    const scan = scanCircle(plan, query, radiusM);
-    if (scan.matches.length > query.limit) return scan;
+  for (;;) {
+    const maxSquaredChord = toSquaredChord(radiusM);
+    const box = intersectBoxes(getBoundingBox(center, radiusM), bbox);
+    for (const row of spatialIndex.listRowsInBox(box)) {
+      const squaredChord = table.getSquaredChord(row, origin);
+      const isInNewRing = squaredChord > scannedSquaredChord && squaredChord <= maxSquaredChord;
+      if (!isInNewRing || !isMatch(row)) continue;
+      const status = checkHours ? checkHours(table.getHours(row)) : 'open';
+      if (status === 'open') matches.push({ row, squaredChord });
+      if (status === 'unlisted') unlistedSquaredChords.push(squaredChord);
+    }
+    if (matches.length > limit || radiusM === maxRadiusM) return { matches, unlistedSquaredChords };
+
     // At an even density, the number of matches grows with the square of the radius.
-    const growthFactor = GROWTH_MARGIN * Math.sqrt(query.limit / scan.matches.length);
-    radiusM *= Math.min(growthFactor, MAX_GROWTH_FACTOR);
+    const growthFactor = GROWTH_MARGIN * Math.sqrt(limit / matches.length);
+    radiusM = Math.min(radiusM * Math.min(growthFactor, MAX_GROWTH_FACTOR), maxRadiusM);
+    scannedSquaredChord = maxSquaredChord;
   }
-  return scanCircle(plan, query, maxRadiusM);
 }
 
 /** Finds the `limit` nearest matches, by distance and then id. */

@@ -20,9 +20,17 @@ export function createTreeIndex(table: FacilityTable, rows: number[]): SpatialIn
   const tree = new KDBush(rows.length);
   for (const row of rows) tree.add(table.getLng(row), table.getLat(row));
   tree.finish();
+  const rowsByTreeId = Uint32Array.from(rows);
   return {
     rowCount: rows.length,
-    listRowsInBox: (box) => tree.range(...box).map((index) => rows[index] as number),
+    listRowsInBox(box) {
+      // Mapped in place, because a search can list tens of thousands of rows.
+      const results = tree.range(...box);
+      for (let index = 0; index < results.length; index++) {
+        results[index] = rowsByTreeId[results[index] as number] as number;
+      }
+      return results;
+    },
   };
 }
 
