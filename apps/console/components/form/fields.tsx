@@ -19,50 +19,46 @@ interface CounterProps {
   maxCharacters?: number;
 }
 
-function formatCounter(text: string, maxCharacters: number | undefined) {
-  return maxCharacters === undefined ? undefined : `${countCharacters(text)} / ${maxCharacters}`;
-}
+type BoundTextProps<Values extends FieldValues, Output> = BoundFieldProps<Values, Output> &
+  CounterProps;
 
-export function TextField<Values extends FieldValues, Output>({
+/** Splits a text field's props into those of its `Field` and those of its control. */
+function useTextBinding<Values extends FieldValues, Output, ElementProps>({
   control,
   name,
   label,
   hint,
   maxCharacters,
-  ...inputProps
-}: BoundFieldProps<Values, Output> & CounterProps & ComponentProps<'input'>) {
-  const { field, fieldState } = useController({ control, name });
-  const text: string = field.value ?? '';
+  ...elementProps
+}: BoundTextProps<Values, Output> & ElementProps) {
+  const { field, fieldState } = useController<Values, Path<Values>, Output>({ control, name });
+  const value: string = field.value ?? '';
+  const counter =
+    maxCharacters === undefined ? undefined : `${countCharacters(value)} / ${maxCharacters}`;
+  return {
+    fieldProps: { label, hint, counter, error: fieldState.error?.message },
+    boundProps: { ...field, value, ...elementProps },
+  };
+}
+
+export function TextField<Values extends FieldValues, Output>(
+  props: BoundTextProps<Values, Output> & ComponentProps<'input'>,
+) {
+  const { fieldProps, boundProps } = useTextBinding<Values, Output, ComponentProps<'input'>>(props);
   return (
-    <Field
-      label={label}
-      hint={hint}
-      error={fieldState.error?.message}
-      counter={formatCounter(text, maxCharacters)}
-    >
-      {(controlProps) => <Input {...controlProps} {...field} value={text} {...inputProps} />}
-    </Field>
+    <Field {...fieldProps}>{(controlProps) => <Input {...controlProps} {...boundProps} />}</Field>
   );
 }
 
-export function TextAreaField<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-  hint,
-  maxCharacters,
-  ...textAreaProps
-}: BoundFieldProps<Values, Output> & CounterProps & ComponentProps<'textarea'>) {
-  const { field, fieldState } = useController({ control, name });
-  const text: string = field.value ?? '';
+export function TextAreaField<Values extends FieldValues, Output>(
+  props: BoundTextProps<Values, Output> & ComponentProps<'textarea'>,
+) {
+  const { fieldProps, boundProps } = useTextBinding<Values, Output, ComponentProps<'textarea'>>(
+    props,
+  );
   return (
-    <Field
-      label={label}
-      hint={hint}
-      error={fieldState.error?.message}
-      counter={formatCounter(text, maxCharacters)}
-    >
-      {(controlProps) => <TextArea {...controlProps} {...field} value={text} {...textAreaProps} />}
+    <Field {...fieldProps}>
+      {(controlProps) => <TextArea {...controlProps} {...boundProps} />}
     </Field>
   );
 }
