@@ -7,6 +7,8 @@ export default defineConfig({
     setupFiles: ['vitest.setup.ts'],
     // Each worker opens its own pools, and a default PostgreSQL allows 100 connections.
     maxWorkers: 2,
+    // Files share no state but modules, and importing the API again for each one takes a second.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
