@@ -1,6 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { getDevice } from '../device/device';
 
@@ -20,10 +19,4 @@ export function watchConnectivity(): () => void {
     unsubscribeNetInfo();
     appStateSubscription.remove();
   };
-}
-
-const subscribeToOnline = (listener: () => void) => onlineManager.subscribe(listener);
-
-export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribeToOnline, () => onlineManager.isOnline());
 }
